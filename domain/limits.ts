@@ -1,0 +1,23 @@
+export const limits = {
+  emailLength: 254,
+  passwordMinimumLength: 8,
+  passwordLength: 128,
+  displayNameLength: 80,
+  tokenLength: 200,
+  resendCooldownSeconds: 60,
+
+  recordTitleLength: 300,
+  shortTextLength: 500,
+  summaryLength: 5_000,
+  longTextLength: 50_000,
+  earliestYear: -10_000,
+  latestYear: 2200,
+  lengthM: 1_000,
+  tonnage: 1_000_000,
+  depthM: 11_000,
+
+  searchLength: 100,
+  searchResults: 50,
+  listPageSize: 50,
+  idsPerPinPage: 5_000,
+} as const;

@@ -1,0 +1,85 @@
+import { z } from 'zod';
+import { withPlainMinus } from './numbers';
+import { readAs, unreadable, type Reading } from './reading';
+
+const axes = {
+  lat: { name: 'latitude', limit: 90, positive: 'N', negative: 'S', example: "36.05 or 36° 3' N" },
+  lon: {
+    name: 'longitude',
+    limit: 180,
+    positive: 'E',
+    negative: 'W',
+    example: "-4.75 or 4° 45' W",
+  },
+} as const;
+
+export type Axis = keyof typeof axes;
+
+function outOfRange(axis: Axis): string {
+  const { name, limit } = axes[axis];
+  return `A ${name} lies between -${limit} and ${limit}.`;
+}
+
+function coordinateSchema(axis: Axis) {
+  const { name, limit } = axes[axis];
+  return z.number(`Enter a ${name}.`).min(-limit, outOfRange(axis)).max(limit, outOfRange(axis));
+}
+
+export const latitudeSchema = coordinateSchema('lat');
+export const longitudeSchema = coordinateSchema('lon');
+export const positionSchema = z.object({ lat: latitudeSchema, lon: longitudeSchema });
+
+export type Position = z.infer<typeof positionSchema>;
+
+/** Brings any longitude into the range from -180 up to 180. */
+export function wrapLongitude(lon: number): number {
+  return lon - 360 * Math.floor((lon + 180) / 360);
+}
+
+function formatCoordinate(degrees: number, axis: Axis): string {
+  const rounded = Math.abs(degrees).toFixed(4);
+  const isNegative = degrees < 0 && Number(rounded) !== 0;
+  return `${rounded}° ${isNegative ? axes[axis].negative : axes[axis].positive}`;
+}
+
+export function formatPosition({ lat, lon }: Position): string {
+  return `${formatCoordinate(lat, 'lat')}, ${formatCoordinate(lon, 'lon')}`;
+}
+
+/** Degrees from `36.05`, `36 03` or `36° 3' 0"`. Only the last part may have a fraction. */
+function readDegrees(text: string): number | null {
+  const parts = text.split(/[\s°º˚'’′"”″:-]+/).filter(part => part !== '');
+  const isWellFormed = parts.every((part, index) =>
+    index === parts.length - 1 ? /^\d*[.,]?\d+$/.test(part) : /^\d+$/.test(part),
+  );
+  if (parts.length === 0 || parts.length > 3 || !isWellFormed) {
+    return null;
+  }
+  const [degrees, minutes = 0, seconds = 0] = parts.map(part => Number(part.replace(',', '.')));
+  return minutes < 60 && seconds < 60 ? degrees + minutes / 60 + seconds / 3600 : null;
+}
+
+/** Reads `-4.75`, `4,75 W`, `W 4° 45'` and `04-45-00 W`. */
+export function readCoordinate(typed: string, axis: Axis): Reading<number> {
+  const { name, limit, positive, negative, example } = axes[axis];
+  const text = withPlainMinus(typed.trim().toUpperCase());
+
+  const match = /^([NSEW]?)\s*([+-]?)([^A-Z+-][^A-Z]*)([NSEW]?)$/.exec(text);
+  const degrees = match && readDegrees(match[3]);
+  if (match === null || degrees === null) {
+    return unreadable(`Enter a ${name}, such as ${example}.`);
+  }
+
+  const hemisphere = match[1] + match[4];
+  const hasMinus = match[2] === '-';
+  if (!['', positive, negative].includes(hemisphere)) {
+    return unreadable(`A ${name} takes ${positive} or ${negative}.`);
+  }
+  if (hasMinus && hemisphere === positive) {
+    return unreadable(`The minus sign and ${positive} disagree. Remove one of them.`);
+  }
+  if (degrees > limit) {
+    return unreadable(outOfRange(axis));
+  }
+  return readAs(hasMinus || hemisphere === negative ? 0 - degrees : degrees);
+}

@@ -1,0 +1,23 @@
+import type { ComponentType } from 'react';
+import type { ConfirmDialogProps } from './ConfirmDialog';
+import type { Files } from './Files';
+import type { Http } from './Http';
+import type { MapViewProps } from './MapView';
+import type { Permissions } from './Permissions';
+import type { Connectivity, Lifecycle, Locator } from './sensors';
+import type { Keychain, Storage } from './storage';
+
+/** All that the app needs from the phone. The entry point hands it to `<App>`. */
+export interface Device {
+  http: Http;
+  keychain: Keychain;
+  storage: Storage;
+  files: Files;
+  connectivity: Connectivity;
+  lifecycle: Lifecycle;
+  permissions: Permissions;
+  locator: Locator;
+  ConfirmDialog: ComponentType<ConfirmDialogProps>;
+  /** Null in a build with no Maps key, where mounting Google's map would crash. */
+  MapView: ComponentType<MapViewProps> | null;
+}
