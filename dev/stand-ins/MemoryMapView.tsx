@@ -1,0 +1,66 @@
+import { wrapLongitude, type Position } from '@lagan/domain/positions';
+import { useEffect, useEffectEvent, useImperativeHandle, useState, type ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import type { Camera, MapViewProps, Viewport } from '../../src/device/MapView';
+import { positionAt, unitsPerDp, WORLD_SIZE, worldY } from '../../src/services/pins/world';
+
+const WIDTH_DP = 390;
+const HEIGHT_DP = 700;
+
+export function viewportOf({ center, zoom }: Camera): Viewport {
+  const degreesWide = Math.min(360, (360 * WIDTH_DP * unitsPerDp(zoom)) / WORLD_SIZE);
+  const halfHeight = (HEIGHT_DP / 2) * unitsPerDp(zoom);
+  const west = wrapLongitude(center.lon - degreesWide / 2);
+  const north = positionAt(0, worldY(center.lat) - halfHeight).lat;
+  const south = positionAt(0, worldY(center.lat) + halfHeight).lat;
+  return { center, zoom, bounds: { west, south, east: west + degreesWide, north } };
+}
+
+interface SurfaceProps {
+  label: string;
+  children: ReactNode;
+  onMove?: (camera: Camera) => void;
+  onPress?: (position: Position) => void;
+}
+
+// fireEvent finds the two handlers here, as it looks up the tree from the labelled element.
+function Surface({ label, children }: SurfaceProps) {
+  return <View aria-label={label}>{children}</View>;
+}
+
+/**
+ * A map for Jest. On the element with the map's label, `fireEvent.press(map, position)` taps it
+ * and `fireEvent(map, 'move', camera)` pans and zooms it.
+ */
+export function MemoryMapView({
+  ref,
+  label,
+  initialCamera,
+  markers,
+  isStill,
+  onViewportChange,
+  onPress,
+}: MapViewProps) {
+  const [camera, setCamera] = useState(initialCamera);
+  const report = useEffectEvent((viewport: Viewport) => onViewportChange?.(viewport));
+
+  useImperativeHandle(ref, () => ({ flyTo: setCamera }), []);
+  useEffect(() => {
+    report(viewportOf(camera));
+  }, [camera]);
+
+  return (
+    <Surface label={label} onMove={isStill ? undefined : setCamera} onPress={onPress}>
+      {markers.map(marker => (
+        <Pressable
+          key={marker.key}
+          role="button"
+          aria-label={marker.label}
+          onPress={() => marker.onPress?.()}
+        >
+          {marker.picture}
+        </Pressable>
+      ))}
+    </Surface>
+  );
+}

@@ -1,0 +1,38 @@
+import type { Camera } from '../../device/MapView';
+import { clusterPins, type Cluster } from './clusters';
+import { extentOfPins, type PinQuery } from './pinQueries';
+import { cameraFitting } from './world';
+
+// This fits a small phone, yet is wider than a cluster can be: a radius and a bin on each side
+// make 192 dp, and rounding the zoom stretches that to 272 at most.
+const FRAME_DP = 280;
+
+// Wrecks that need a closer view than this lie within about a ship's length of each other.
+const CLOSEST_ZOOM = 18;
+
+const COAST_ZOOM = 8;
+
+// On a tall phone, Google's map may refuse to zoom out further.
+const CONTINENT_ZOOM = 3;
+
+/** The view in which a cluster falls apart, or null if its wrecks share one spot. */
+export async function cameraSplitting(cluster: Cluster): Promise<Camera | null> {
+  const extent = await extentOfPins(cluster.members);
+  const camera = extent && cameraFitting(extent, FRAME_DP);
+  return camera && camera.zoom <= CLOSEST_ZOOM ? camera : null;
+}
+
+/** A view of all matching pins, or of their busiest part if they don't fit. Null if none match. */
+export async function cameraShowing(query: PinQuery): Promise<Camera | null> {
+  const extent = await extentOfPins(query);
+  if (!extent) {
+    return null;
+  }
+  const { center, zoom } = cameraFitting(extent, FRAME_DP);
+  if (zoom >= CONTINENT_ZOOM) {
+    return { center, zoom: Math.min(zoom, COAST_ZOOM) };
+  }
+  const clusters = await clusterPins(query, CONTINENT_ZOOM);
+  const busiest = clusters.reduce((most, cluster) => (cluster.count > most.count ? cluster : most));
+  return { center: busiest.pin.position, zoom: CONTINENT_ZOOM };
+}
