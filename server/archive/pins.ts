@@ -1,0 +1,77 @@
+import { isDeepStrictEqual } from 'node:util';
+import { UNDATED, type PinPage } from '@lagan/domain/archive/pinPages';
+import { recordPeriod } from '@lagan/domain/archive/record';
+import type { WreckContent } from '@lagan/domain/archive/wreck';
+import { limits } from '@lagan/domain/limits';
+
+type PinColumns = Omit<PinPage, 'page' | 'version'>;
+
+export interface Pin {
+  id: number;
+  lat: number;
+  lon: number;
+  countryCode: string;
+  periodFrom: number;
+  periodTo: number;
+  isApproximate: boolean;
+  title: string;
+}
+
+/** The fields of a wreck that decide its pin. */
+export const pinFields = [
+  'title',
+  'countryCode',
+  'status',
+  'yearFrom',
+  'yearTo',
+  'lostYear',
+  'lat',
+  'lon',
+  'positionAccuracy',
+] as const;
+
+type PinSource = Pick<WreckContent, (typeof pinFields)[number]>;
+
+// Five decimals are about a metre. More would only enlarge the download.
+function roundCoordinate(degrees: number): number {
+  return Number(degrees.toFixed(5));
+}
+
+/** Null for a draft, and for a wreck of unknown position. */
+export function pinOf(id: number, wreck: PinSource): Pin | null {
+  if (wreck.status !== 'published' || wreck.lat === null || wreck.lon === null) {
+    return null;
+  }
+  const period = recordPeriod(wreck);
+  return {
+    id,
+    lat: roundCoordinate(wreck.lat),
+    lon: roundCoordinate(wreck.lon),
+    countryCode: wreck.countryCode,
+    periodFrom: period?.from ?? UNDATED,
+    periodTo: period?.to ?? UNDATED,
+    isApproximate: wreck.positionAccuracy === 'approximate',
+    title: wreck.title,
+  };
+}
+
+export function changesPin(id: number, before: PinSource, after: PinSource): boolean {
+  return !isDeepStrictEqual(pinOf(id, before), pinOf(id, after));
+}
+
+export function pageOf(id: number): number {
+  return Math.floor(id / limits.idsPerPinPage);
+}
+
+export function toColumns(pins: Pin[]): PinColumns {
+  return {
+    id: pins.map(pin => pin.id),
+    lat: pins.map(pin => pin.lat),
+    lon: pins.map(pin => pin.lon),
+    countryCode: pins.map(pin => pin.countryCode),
+    periodFrom: pins.map(pin => pin.periodFrom),
+    periodTo: pins.map(pin => pin.periodTo),
+    isApproximate: pins.map(pin => (pin.isApproximate ? 1 : 0)),
+    title: pins.map(pin => pin.title),
+  };
+}

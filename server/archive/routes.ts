@@ -1,0 +1,84 @@
+import { recordIdSchema } from '@lagan/domain/archive/commonFields';
+import { recordListSchema, recordQuerySchema } from '@lagan/domain/archive/listing';
+import { pinPageListSchema, pinPageSchema } from '@lagan/domain/archive/pinPages';
+import {
+  archiveRecordSchema,
+  recordContentSchema,
+  recordUpdateSchema,
+} from '@lagan/domain/archive/record';
+import { countriesByName, countryListSchema } from '@lagan/domain/countries';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import type { Backend } from '../Backend';
+import { toColumns } from './pins';
+import { editRecord, listRecords, readRecord } from './records';
+import type { VersionedPins } from './RecordStore';
+
+const countries = countriesByName();
+
+const recordParams = z.object({ id: recordIdSchema });
+const pageParams = z.object({ page: z.string().regex(/^\d{1,5}$/, 'That is not a map page.') });
+
+// A page can lose its last pin just after a phone saw it listed, and that is no error.
+const emptyPage: VersionedPins = { version: 'empty', pins: [] };
+
+export const archiveRoutes: FastifyPluginAsyncZod<Backend> = async (server, { records, clock }) => {
+  server.get(
+    '/records',
+    { schema: { querystring: recordQuerySchema, response: { 200: recordListSchema } } },
+    request => listRecords(records, request.query, request.user),
+  );
+
+  server.get(
+    '/records/:id',
+    { schema: { params: recordParams, response: { 200: archiveRecordSchema } } },
+    request => readRecord(records, request.params.id, request.user),
+  );
+
+  server.post(
+    '/records',
+    {
+      config: { access: 'curator' },
+      schema: { body: recordContentSchema, response: { 201: archiveRecordSchema } },
+    },
+    async (request, reply) => {
+      const authorship = { createdBy: request.user.id, updatedAt: clock.now() };
+      const record = await records.create(request.body, authorship);
+      return reply.code(201).send(record);
+    },
+  );
+
+  server.put(
+    '/records/:id',
+    {
+      config: { access: 'curator' },
+      schema: {
+        params: recordParams,
+        body: recordUpdateSchema,
+        response: { 200: archiveRecordSchema },
+      },
+    },
+    request => editRecord(records, request.params.id, request.body, clock.now()),
+  );
+
+  server.get('/countries', { schema: { response: { 200: countryListSchema } } }, async () => {
+    const codes = new Set(await records.publishedCountryCodes());
+    return {
+      items: countries.map(country => ({ ...country, hasRecords: codes.has(country.code) })),
+    };
+  });
+
+  server.get('/map/pages', { schema: { response: { 200: pinPageListSchema } } }, async () => ({
+    pages: await records.listPinPages(),
+  }));
+
+  server.get(
+    '/map/pages/:page',
+    { schema: { params: pageParams, response: { 200: pinPageSchema } } },
+    async request => {
+      const page = Number(request.params.page);
+      const { version, pins } = (await records.findPinPage(page)) ?? emptyPage;
+      return { page, version, ...toColumns(pins) };
+    },
+  );
+};
