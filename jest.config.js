@@ -43,6 +43,17 @@ module.exports = {
     adapterTests('ios'),
     {
       displayName: 'server',
+      // React Native's preset rewrites classes and generators for Hermes. Node needs none of that.
+      transform: {
+        '\\.ts$': [
+          'babel-jest',
+          {
+            configFile: false,
+            presets: ['@babel/preset-typescript'],
+            plugins: ['@babel/plugin-transform-modules-commonjs'],
+          },
+        ],
+      },
       testMatch: ['<rootDir>/{domain,server}/__tests__/**/*.test.ts'],
     },
   ],

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 export const errorStatuses = {
   invalid: 400,
-  wrong_credentials: 400,
+  wrong_credentials: 401,
   signed_out: 401,
   unverified: 403,
   curators_only: 403,

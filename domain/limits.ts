@@ -1,3 +1,7 @@
+const minute = 60;
+const hour = 60 * minute;
+const day = 24 * hour;
+
 export const limits = {
   emailLength: 254,
   passwordMinimumLength: 8,
@@ -5,6 +9,17 @@ export const limits = {
   displayNameLength: 80,
   tokenLength: 200,
   resendCooldownSeconds: 60,
+  sessionIdleSeconds: 90 * day,
+  mailLinkSeconds: { verify: day, reset: hour },
+  mailsToRecipient: { times: 5, perSeconds: hour },
+  takenEmailsByNetwork: { times: 50, perSeconds: 15 * minute },
+  wrongPasswords: {
+    byNetwork: { times: 300, perSeconds: 15 * minute },
+    atAccount: { times: 50, perSeconds: 15 * minute },
+    byNetworkAtAccount: { times: 10, perSeconds: 15 * minute },
+    inReserve: { times: 2, perSeconds: 15 * minute },
+  },
+  requestBytes: 1_048_576,
 
   recordTitleLength: 300,
   shortTextLength: 500,

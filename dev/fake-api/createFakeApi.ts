@@ -1,0 +1,36 @@
+import type { Backend } from '@lagan/server/Backend';
+import { buildServer } from '@lagan/server/buildServer';
+import type { Mail } from '@lagan/server/mail/Mailer';
+import type { FastifyInstance } from 'fastify';
+import { createFakeNetwork, type FakeNetwork } from './fakeNetwork';
+import { createFakeSurroundings, type FakeClock } from './fakeSurroundings';
+import { createMemoryAccountStore } from './memoryAccountStore';
+import { createMemoryCounterStore } from './memoryCounterStore';
+import { createMemoryRecordStore } from './memoryRecordStore';
+
+/** An API in this process, on any backend, whose sent mail can be read. */
+export interface LocalApi {
+  server: FastifyInstance;
+  backend: Backend;
+  mails: Mail[];
+}
+
+export interface FakeApi extends LocalApi, FakeNetwork {
+  clock: FakeClock;
+}
+
+/** The real routes and rules, over stores in memory. */
+export async function createFakeApi(): Promise<FakeApi> {
+  const mails: Mail[] = [];
+  const surroundings = createFakeSurroundings(mails);
+  const backend: Backend = {
+    ...surroundings,
+    accounts: createMemoryAccountStore(),
+    counters: createMemoryCounterStore(),
+    records: createMemoryRecordStore(),
+    checkHealth: async () => true,
+  };
+  const server = buildServer(backend);
+  await server.ready();
+  return { server, backend, mails, clock: surroundings.clock, ...createFakeNetwork(server) };
+}

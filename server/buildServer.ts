@@ -1,0 +1,56 @@
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import { limits } from '@lagan/domain/limits';
+import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { linkPageRoutes } from './accounts/pages/routes';
+import { accountRoutes } from './accounts/routes';
+import { archiveRoutes } from './archive/routes';
+import type { Backend } from './Backend';
+import { enforceAccess } from './http/access';
+import { addBackground } from './http/background';
+import { createErrorHandler, refuseUnknownRoute } from './http/errors';
+import { healthRoutes } from './http/healthRoutes';
+import { loggerOptions, type LogStream } from './http/logging';
+
+interface ServerOptions {
+  /** Without one, nothing is logged. */
+  logStream?: LogStream;
+  trustProxy?: FastifyServerOptions['trustProxy'];
+}
+
+export function buildServer(backend: Backend, options: ServerOptions = {}): FastifyInstance {
+  const handleError = createErrorHandler(backend);
+  const server = Fastify({
+    logger: options.logStream && loggerOptions(options.logStream),
+    trustProxy: options.trustProxy,
+    bodyLimit: limits.requestBytes,
+    frameworkErrors: handleError,
+    // Fastify's own 503 has another shape than our errors, so late requests are served instead.
+    return503OnClosing: false,
+  });
+
+  server.setValidatorCompiler(validatorCompiler);
+  server.setSerializerCompiler(serializerCompiler);
+  server.setErrorHandler(handleError);
+  server.setNotFoundHandler(refuseUnknownRoute);
+  addBackground(server);
+
+  server.register(helmet, {
+    // Upgrading would break the mail links' forms wherever they are served over plain http.
+    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+  });
+  server.register(compress, { globalDecompression: false });
+
+  server.register(linkPageRoutes, backend);
+  server.register(
+    async api => {
+      enforceAccess(api, backend);
+      api.register(healthRoutes, backend);
+      api.register(accountRoutes, backend);
+      api.register(archiveRoutes, backend);
+    },
+    { prefix: '/v1' },
+  );
+  return server;
+}

@@ -1,0 +1,7 @@
+import type { Kysely } from 'kysely';
+import type { AccountTables } from '../accounts/tables';
+import type { ArchiveTables } from '../archive/tables';
+import type { ThrottleTables } from '../throttle/tables';
+
+export type Tables = AccountTables & ArchiveTables & ThrottleTables;
+export type Database = Kysely<Tables>;

@@ -1,0 +1,26 @@
+import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
+import { Pool } from 'pg';
+import type { Database, Tables } from './Database';
+
+// An 'error' event with no listener ends the process. There is nothing more to do about one:
+// the pool discards the connection, and any query on it rejects.
+function surviveDroppedConnection() {}
+
+export function connect(url: string): Database {
+  const pool = new Pool({ connectionString: url, connectionTimeoutMillis: 5_000, keepAlive: true });
+  pool.on('error', surviveDroppedConnection);
+  pool.on('connect', client => client.on('error', surviveDroppedConnection));
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin()],
+  });
+}
+
+export async function isAnswering(database: Database): Promise<boolean> {
+  try {
+    await sql`select 1`.execute(database);
+    return true;
+  } catch {
+    return false;
+  }
+}

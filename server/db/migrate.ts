@@ -1,0 +1,18 @@
+import { Migrator, type Migration } from 'kysely';
+import type { Database } from './Database';
+import * as accounts from './migrations/001-accounts';
+import * as archive from './migrations/002-archive';
+
+const migrations: Record<string, Migration> = {
+  '001-accounts': accounts,
+  '002-archive': archive,
+};
+
+/** Kysely holds a lock meanwhile, so several servers may start at once. */
+export async function migrate(database: Database): Promise<void> {
+  const provider = { getMigrations: async () => migrations };
+  const { error } = await new Migrator({ db: database, provider }).migrateToLatest();
+  if (error) {
+    throw error;
+  }
+}

@@ -1,0 +1,20 @@
+import { sql } from 'kysely';
+import { Refusal } from '../http/Refusal';
+import { connect } from './connect';
+import type { Database } from './Database';
+import { migrate } from './migrate';
+
+/** Connects and migrates, and tells the operator plainly when the address does not work. */
+export async function openDatabase(url: string): Promise<Database> {
+  const database = connect(url);
+  try {
+    await sql`select 1`.execute(database).catch(error => {
+      throw new Refusal('unavailable', `Cannot connect to PostgreSQL at DATABASE_URL. ${error}`);
+    });
+    await migrate(database);
+    return database;
+  } catch (error) {
+    await database.destroy();
+    throw error;
+  }
+}

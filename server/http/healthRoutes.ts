@@ -1,0 +1,12 @@
+import type { FastifyPluginAsync } from 'fastify';
+import type { Backend } from '../Backend';
+import { unavailable } from './errors';
+
+export const healthRoutes: FastifyPluginAsync<Backend> = async (server, backend) => {
+  server.get('/health', { config: { access: 'guest' } }, async (_request, reply) => {
+    if (!(await backend.checkHealth())) {
+      throw unavailable();
+    }
+    return reply.code(204).send();
+  });
+};

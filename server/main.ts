@@ -1,0 +1,49 @@
+import closeWithGrace from 'close-with-grace';
+import { buildServer } from './buildServer';
+import { systemClock } from './clock';
+import { openDatabase } from './db/openDatabase';
+import { deleteExpired } from './deleteExpired';
+import { createSmtpMailer } from './mail/smtpMailer';
+import { createPostgresBackend } from './postgresBackend';
+import { reportFailure } from './reportFailure';
+import { readServerSettings } from './settings';
+
+const cleanUpEveryMs = 60 * 60 * 1000;
+const longestShutdownMs = 20_000;
+
+async function serve() {
+  const settings = readServerSettings(process.env);
+  const database = await openDatabase(settings.DATABASE_URL);
+  const backend = createPostgresBackend(database, {
+    mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    clock: systemClock,
+    publicUrl: settings.PUBLIC_URL,
+  });
+  const server = buildServer(backend, {
+    logStream: process.stdout,
+    trustProxy: settings.TRUST_PROXY,
+  });
+
+  async function shutDown() {
+    await server.close();
+    await database.destroy();
+  }
+
+  try {
+    await server.listen({ host: settings.HOST, port: settings.PORT });
+  } catch (error) {
+    await shutDown();
+    throw error;
+  }
+
+  const cleanUp = () => server.background.run(() => deleteExpired(backend));
+  cleanUp();
+  setInterval(cleanUp, cleanUpEveryMs).unref();
+
+  closeWithGrace({ delay: longestShutdownMs }, async reason => {
+    server.log.info(reason, 'Shutting down');
+    await shutDown();
+  });
+}
+
+serve().catch(reportFailure);

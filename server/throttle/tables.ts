@@ -1,0 +1,3 @@
+export interface ThrottleTables {
+  counters: { key: string; count: number; expiresAt: Date };
+}
