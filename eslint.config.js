@@ -113,6 +113,7 @@ module.exports = defineConfig(
     files: ['*.config.js', '.prettierrc.js'],
     languageOptions: { sourceType: 'commonjs', globals: globals.node },
   },
+  { files: ['index.js'], languageOptions: { parser: typescript.parser } },
   {
     files: ['**/__tests__/**'],
     extends: [jest.configs['flat/recommended']],

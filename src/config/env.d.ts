@@ -1,0 +1,4 @@
+declare module '@env' {
+  export const API_URL: string | undefined;
+  export const GOOGLE_MAPS_API_KEY: string | undefined;
+}
