@@ -6,7 +6,12 @@ import { createPacer } from './pacing';
 import { WORLD_SIZE, type Area } from './world';
 
 /** `across` and `down` are world units from the top left corner of the query's area. */
-type PinVisitor<Result = void> = (page: IndexedPage, row: number, across: number, down: number) => Result;
+type PinVisitor<Result = void> = (
+  page: IndexedPage,
+  row: number,
+  across: number,
+  down: number,
+) => Result;
 
 export interface PinQuery {
   pages: IndexedPage[];
@@ -38,7 +43,10 @@ function scanPage(page: IndexedPage, { filter, area, where }: PinQuery, visit: P
     if (needsDate && (periodTo[row] === UNDATED || periodTo[row] < from || periodFrom[row] > to)) {
       continue;
     }
-    if ((!countries || countries.has(countryCode[row])) && (!where || where(page, row, across, down))) {
+    if (
+      (!countries || countries.has(countryCode[row])) &&
+      (!where || where(page, row, across, down))
+    ) {
       visit(page, row, across, down);
     }
   }
