@@ -1,0 +1,48 @@
+import { divIcon, Marker, type Map as LeafletMap } from 'leaflet';
+import { useEffect, useEffectEvent, useState, type CSSProperties } from 'react';
+import { createPortal } from 'react-dom';
+import type { MapMarker } from '../../../src/device/MapView';
+import { inVisibleWorld } from './camera';
+
+interface Props {
+  map: LeafletMap;
+  marker: MapMarker;
+}
+
+export function LeafletMarker({ map, marker }: Props) {
+  const { label, picture, size, zIndex = 0 } = marker;
+  const { lat, lon } = marker.position;
+  const [element] = useState(() => document.createElement('div'));
+  const press = useEffectEvent(() => marker.onPress?.());
+
+  useEffect(() => {
+    const layer = new Marker(inVisibleWorld(map, { lat, lon }), {
+      icon: divIcon({ html: element, className: '', iconSize: [size, size] }),
+      keyboard: false,
+      // Leaflet adds this to the marker's height on the screen, which it must outweigh.
+      zIndexOffset: zIndex * 1000,
+    });
+    const followView = () => layer.setLatLng(inVisibleWorld(map, { lat, lon }));
+    layer.on('click', () => press()).addTo(map);
+    map.on('moveend', followView);
+    return () => {
+      map.off('moveend', followView);
+      layer.remove();
+    };
+  }, [map, element, lat, lon, size, zIndex]);
+
+  return createPortal(
+    <button type="button" aria-label={label} style={bareButton}>
+      {picture}
+    </button>,
+    element,
+  );
+}
+
+const bareButton: CSSProperties = {
+  display: 'flex',
+  padding: 0,
+  border: 0,
+  background: 'none',
+  cursor: 'pointer',
+};
