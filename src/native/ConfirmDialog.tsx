@@ -45,6 +45,6 @@ const styles = StyleSheet.create({
     fontFamily: fonts.semiBold,
     fontWeight: '600',
     // On Android a button is only as large as its label.
-    ...Platform.select({ android: { padding: spacing.lg } }),
+    ...Platform.select({ android: { padding: spacing.regular } }),
   },
 });
