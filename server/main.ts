@@ -25,6 +25,8 @@ async function serve() {
   });
 
   async function shutDown() {
+    // A connection that is busy now would otherwise be kept alive, and hold up the exit.
+    server.server.keepAliveTimeout = 1;
     await server.close();
     await database.destroy();
   }
