@@ -1,0 +1,30 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing } from '../styles/spacing';
+
+function Gap() {
+  return <View style={styles.gap} />;
+}
+
+/** A long list of cards that renders only those in view. */
+export function CardList<Item>(props: FlashListProps<Item>) {
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      // Otherwise a new first card arrives above the top edge, out of sight.
+      maintainVisibleContentPosition={{ disabled: true }}
+      ItemSeparatorComponent={Gap}
+      ListHeaderComponentStyle={styles.header}
+      contentContainerStyle={styles.content}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The last card can scroll clear of a floating button.
+  content: { padding: spacing.regular, paddingBottom: sizes.touchTarget + spacing.huge },
+  header: { gap: spacing.medium, paddingBottom: spacing.medium },
+  gap: { height: spacing.medium },
+});

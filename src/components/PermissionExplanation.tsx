@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import type { PermissionName } from '../device/Permissions';
+import { Button } from './Button';
+import type { IconName } from './Icon';
+import { IconBadge } from './IconBadge';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+export const permissionIcons: Record<PermissionName, IconName> = { location: 'crosshairs-gps' };
+
+interface Props {
+  name: PermissionName;
+  onContinue: () => void;
+  onDecline: () => void;
+}
+
+/** Says why we ask before the system does, since iOS shows its own prompt only once. */
+export function PermissionExplanation({ name, onContinue, onDecline }: Props) {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t(`permissions.${name}.title`)} onClose={onDecline}>
+      <IconBadge name={permissionIcons[name]} isLarge />
+      <Text align="center">{t(`permissions.${name}.reason`)}</Text>
+      <Button label={t('permissions.continue')} onPress={onContinue} />
+      <Button variant="quiet" label={t('permissions.notNow')} onPress={onDecline} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { colors } from '../../styles/colors';
+import { radius, sizes, spacing } from '../../styles/spacing';
+import { typography } from '../../styles/typography';
+import { Icon, type IconName } from '../Icon';
+import { IconButton } from '../IconButton';
+import { Field } from './Field';
+import { keyboards } from './keyboards';
+
+export interface FieldBinding<Typed extends FieldValues, Valid> {
+  control: Control<Typed, unknown, Valid>;
+  name: Path<Typed>;
+}
+
+interface Props<Typed extends FieldValues, Valid> extends FieldBinding<Typed, Valid> {
+  label: string;
+  kind?: keyof typeof keyboards;
+  hint?: string;
+  icon?: IconName;
+  onSubmit?: () => void;
+}
+
+export function TextField<Typed extends FieldValues, Valid>(props: Props<Typed, Valid>) {
+  const { control, name, label, kind = 'text', hint, icon, onSubmit } = props;
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name });
+  const [isFocused, setIsFocused] = useState(false);
+  const [isRevealed, setIsRevealed] = useState(false);
+  const isPassword = kind === 'password' || kind === 'newPassword';
+
+  return (
+    <Field label={label} hint={hint} problem={fieldState.error?.message}>
+      <View style={[fieldBox, isFocused && styles.focused, fieldState.invalid && styles.invalid]}>
+        {icon && <Icon name={icon} size={sizes.iconMedium} />}
+        <TextInput
+          {...keyboards[kind]}
+          ref={field.ref}
+          aria-label={label}
+          value={field.value}
+          onChangeText={field.onChange}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          onSubmitEditing={onSubmit && (() => onSubmit())}
+          secureTextEntry={isPassword && !isRevealed}
+          style={[styles.input, kind === 'paragraphs' && styles.paragraphs]}
+        />
+        {isPassword && (
+          <IconButton
+            icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
+            label={t(isRevealed ? 'common.hideTyping' : 'common.showTyping')}
+            onPress={() => setIsRevealed(!isRevealed)}
+          />
+        )}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.small,
+    paddingLeft: spacing.medium,
+    borderWidth: sizes.border,
+    borderColor: colors.fieldBorder,
+    borderRadius: radius.control,
+    backgroundColor: colors.page,
+  },
+  focused: { borderColor: colors.primary },
+  invalid: { borderColor: colors.error },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touchTarget,
+    paddingLeft: 0,
+    paddingRight: spacing.medium,
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.body.fontSize,
+    color: colors.text,
+  },
+  // Past this height the field scrolls by itself, which keeps the caret above the keyboard.
+  paragraphs: {
+    minHeight: sizes.textArea,
+    maxHeight: sizes.textArea * 2,
+    paddingVertical: spacing.medium,
+    verticalAlign: 'top',
+  },
+});
+
+export const fieldBox = styles.box;

@@ -1,0 +1,31 @@
+export const archive = {
+  title: 'Archive',
+  subtitle: 'Wrecks, expeditions and trade',
+  search: 'Search the Archive',
+  segments: { wrecks: 'Wrecks', expeditions: 'Expeditions', trade: 'Trade' },
+  empty: 'No records yet',
+  emptyAdvice: 'Records appear here as curators publish them. Pull down to check again.',
+  noMatch: 'Nothing matches',
+  noMatchAdvice: 'Try another spelling, or remove a filter.',
+};
+
+export const records = {
+  types: { wreck: 'Wreck', expedition: 'Expedition', trade: 'Trade story', route: 'Route' },
+  statuses: { draft: 'Draft', published: 'Published' },
+  record: 'Record',
+  unavailable: 'Record no longer available',
+  unavailableAdvice: 'A curator has withdrawn it. Go back to find another.',
+  history: 'History',
+  technicalData: 'Technical data',
+  vesselType: 'Vessel type',
+  cause: 'Cause of loss',
+  built: 'Built',
+  lost: 'Lost',
+  length: 'Length',
+  tonnage: 'Tonnage',
+  depth: 'Depth',
+  metres: '{{value}} m',
+  position: 'Position',
+  approximatePosition: 'Approximate position',
+  unknownPosition: 'The position of this wreck is not known.',
+};

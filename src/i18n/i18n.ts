@@ -1,0 +1,39 @@
+import { createInstance } from 'i18next';
+import { account } from './en/account';
+import { archive, records } from './en/archive';
+import { common, countries, failures, permissions } from './en/common';
+import { editor } from './en/editor';
+import { explore } from './en/explore';
+import { profile } from './en/profile';
+import { research } from './en/research';
+
+const translation = {
+  account,
+  archive,
+  common,
+  countries,
+  editor,
+  explore,
+  failures,
+  permissions,
+  profile,
+  records,
+  research,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof translation };
+  }
+}
+
+export const i18n = createInstance();
+
+i18n.init({
+  lng: 'en',
+  resources: { en: { translation } },
+  initAsync: false,
+  nsSeparator: false,
+  // Text components draw text, never markup, so there is nothing to escape.
+  interpolation: { escapeValue: false },
+});

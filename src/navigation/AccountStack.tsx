@@ -1,0 +1,22 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import { useUser } from '../contexts/AccountContext';
+import { RecordEditorScreen } from '../screens/RecordEditorScreen/RecordEditorScreen';
+import { VerifyEmailScreen } from '../screens/VerifyEmailScreen/VerifyEmailScreen';
+import type { AccountRoutes } from './routes';
+import { stackOptions } from './stackOptions';
+import { Tabs } from './Tabs';
+
+const Stack = createStackNavigator<AccountRoutes>();
+
+export function AccountStack() {
+  const { emailVerified } = useUser();
+
+  // A stack opens on its first screen. Verifying removes that one, which leaves the tabs.
+  return (
+    <Stack.Navigator screenOptions={stackOptions}>
+      {!emailVerified && <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />}
+      <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="RecordEditor" component={RecordEditorScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,33 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { Portal } from 'react-native-paper';
+import { AccountProvider } from '../contexts/AccountContext';
+import { useSessionState } from '../contexts/SessionContext';
+import { LaunchScreen } from '../screens/LaunchScreen/LaunchScreen';
+import { navigationTheme } from '../styles/theme';
+import { AccountStack } from './AccountStack';
+import { GuestStack } from './GuestStack';
+
+export function SessionNavigator() {
+  const session = useSessionState();
+
+  if (session.status === 'loading') {
+    return <LaunchScreen />;
+  }
+  if (session.status === 'signedOut') {
+    return (
+      <NavigationContainer theme={navigationTheme}>
+        <GuestStack />
+      </NavigationContainer>
+    );
+  }
+  // Sheets render at this host, where they can reach the account and cover the tab bar.
+  return (
+    <AccountProvider session={session}>
+      <NavigationContainer theme={navigationTheme}>
+        <Portal.Host>
+          <AccountStack />
+        </Portal.Host>
+      </NavigationContainer>
+    </AccountProvider>
+  );
+}

@@ -1,0 +1,50 @@
+import type { RecordType } from '@lagan/domain/archive/commonFields';
+import {
+  useNavigation,
+  type NavigatorScreenParams,
+  type RouteProp,
+} from '@react-navigation/native';
+import type { StackNavigationProp } from '@react-navigation/stack';
+
+export type GuestRoutes = {
+  SignIn: undefined;
+  SignUp: undefined;
+  ForgotPassword: { email: string };
+};
+
+/** Every tab opens a record in its own stack, so that Back returns to where it was found. */
+type RecordRoutes = { RecordDetail: { recordId: string } };
+
+export type ExploreRoutes = RecordRoutes & { Explore: undefined };
+export type ArchiveRoutes = RecordRoutes & { Archive: undefined };
+export type ResearchRoutes = RecordRoutes & { Research: undefined };
+export type ProfileRoutes = { Profile: undefined; CuratorRecords: undefined };
+
+export type TabRoutes = {
+  ExploreTab: NavigatorScreenParams<ExploreRoutes> | undefined;
+  ArchiveTab: NavigatorScreenParams<ArchiveRoutes> | undefined;
+  ResearchTab: NavigatorScreenParams<ResearchRoutes> | undefined;
+  ProfileTab: NavigatorScreenParams<ProfileRoutes> | undefined;
+};
+
+/** Forms and viewers cover the tabs. */
+export type AccountRoutes = {
+  VerifyEmail: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  RecordEditor: { recordId: string } | { type: RecordType };
+};
+
+type Routes = GuestRoutes &
+  AccountRoutes &
+  TabRoutes &
+  ExploreRoutes &
+  ArchiveRoutes &
+  ResearchRoutes &
+  ProfileRoutes;
+
+export interface ScreenProps<Name extends keyof Routes> {
+  route: RouteProp<Routes, Name>;
+}
+
+/** An action that a screen's own stack cannot handle rises to the navigator that can. */
+export const useAppNavigation = () => useNavigation<StackNavigationProp<Routes>>();

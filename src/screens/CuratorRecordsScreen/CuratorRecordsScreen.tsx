@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FloatingButton } from '../../components/FloatingButton';
+import { HeaderBand } from '../../components/HeaderBand';
+import { Page } from '../../components/Page';
+import { RecordList } from '../../components/records/RecordList';
+import { SearchBox } from '../../components/SearchBox';
+import { Segments } from '../../components/Segments';
+import { useAppNavigation } from '../../navigation/routes';
+
+const statuses = ['any', 'draft', 'published'] as const;
+
+export function CuratorRecordsScreen() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [search, setSearch] = useState('');
+  const [status, setStatus] = useState<(typeof statuses)[number]>('any');
+
+  return (
+    <Page>
+      <HeaderBand title={t('editor.title')} subtitle={t('editor.subtitle')}>
+        <SearchBox label={t('editor.search')} value={search} onChange={setSearch} />
+      </HeaderBand>
+      <RecordList
+        filter={{ status, search }}
+        emptyAdvice={t('editor.emptyAdvice')}
+        onOpen={record => navigation.navigate('RecordEditor', { recordId: record.id })}
+        controls={
+          <Segments
+            choices={statuses}
+            chosen={status}
+            labelOf={each => t(`editor.statuses.${each}`)}
+            onChoose={setStatus}
+          />
+        }
+      />
+      <FloatingButton
+        icon="plus"
+        label={t('editor.newTitles.wreck')}
+        onPress={() => navigation.navigate('RecordEditor', { type: 'wreck' })}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Page } from '../../components/Page';
+import { MissingRecordPage } from '../../components/records/MissingRecordPage';
+import { RoundButton } from '../../components/RoundButton';
+import { ScreenStatusBar } from '../../components/ScreenStatusBar';
+import { useRecord } from '../../hooks/useRecord';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { colors } from '../../styles/colors';
+import { spacing } from '../../styles/spacing';
+import { HeaderImage } from './HeaderImage';
+import { RecordHeading } from './RecordHeading';
+import { WreckSections } from './WreckSections';
+
+export function RecordDetailScreen({ route }: ScreenProps<'RecordDetail'>) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const insets = useSafeAreaInsets();
+  const query = useRecord(route.params.recordId);
+  const record = query.data;
+
+  if (!record) {
+    return <MissingRecordPage query={query} />;
+  }
+  return (
+    <Page>
+      <ScreenStatusBar ground="dark" />
+      <View style={[styles.statusBar, { height: insets.top }]} />
+      <ScrollView>
+        <HeaderImage record={record} />
+        <View style={styles.body}>
+          <RecordHeading record={record} />
+          <WreckSections wreck={record} />
+        </View>
+      </ScrollView>
+      <RoundButton
+        icon="arrow-left"
+        label={t('common.back')}
+        onPress={navigation.goBack}
+        style={[styles.back, { top: insets.top + spacing.medium }]}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  statusBar: { backgroundColor: colors.primary },
+  body: { gap: spacing.regular, padding: spacing.regular, paddingBottom: spacing.wide },
+  back: { position: 'absolute', left: spacing.regular },
+});

@@ -1,0 +1,16 @@
+import type { WreckRecord } from '@lagan/domain/archive/record';
+import { useTranslation } from 'react-i18next';
+import { PositionSection } from './PositionSection';
+import { ProseSection } from './ProseSection';
+import { TechnicalSection } from './TechnicalSection';
+
+export function WreckSections({ wreck }: { wreck: WreckRecord }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ProseSection title={t('records.history')} text={wreck.history} />
+      <TechnicalSection wreck={wreck} />
+      <PositionSection wreck={wreck} />
+    </>
+  );
+}

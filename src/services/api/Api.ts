@@ -1,0 +1,72 @@
+import { errorBodySchema } from '@lagan/domain/errors';
+import type { Http, HttpRequest, HttpResponse } from '../../device/Http';
+import { parseJson } from '../json';
+import { ApiError } from './ApiError';
+
+export const REQUEST_TIMEOUT_MS = 20_000;
+
+/** Paths are relative to `/v1/`. Every failure is an `ApiError`. */
+export interface Api {
+  get<Answer>(path: string): Promise<Answer>;
+  getText(path: string): Promise<string>;
+  send<Answer = void>(method: HttpRequest['method'], path: string, body?: object): Promise<Answer>;
+}
+
+interface Bearer {
+  token: string;
+  onExpired: () => void;
+}
+
+function failureOf({ status, body }: HttpResponse): ApiError {
+  const refusal = status < 500 ? parseJson(errorBodySchema, body) : null;
+  return refusal ? new ApiError('refused', refusal) : new ApiError('failed');
+}
+
+function parseAnswer<Answer>(text: string): Answer {
+  try {
+    return JSON.parse(text || 'null');
+  } catch {
+    // A harbour's Wi-Fi portal answers every request with its own web page.
+    throw new ApiError('unreachable');
+  }
+}
+
+export function createApi(http: Http, bearer?: Bearer): Api {
+  async function exchange(method: HttpRequest['method'], path: string, body?: object) {
+    const controller = new AbortController();
+    const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+    try {
+      return await http.send({
+        method,
+        path: `/v1/${path}`,
+        headers: {
+          ...(bearer && { Authorization: `Bearer ${bearer.token}` }),
+          ...(body && { 'Content-Type': 'application/json' }),
+        },
+        body: body && JSON.stringify(body),
+        signal: controller.signal,
+      });
+    } catch {
+      throw new ApiError(controller.signal.aborted ? 'timedOut' : 'unreachable');
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+
+  async function requestText(method: HttpRequest['method'], path: string, body?: object) {
+    const response = await exchange(method, path, body);
+    if (response.status === 401) {
+      bearer?.onExpired();
+    }
+    if (response.status >= 300) {
+      throw failureOf(response);
+    }
+    return response.body;
+  }
+
+  return {
+    get: async path => parseAnswer(await requestText('GET', path)),
+    getText: path => requestText('GET', path),
+    send: async (method, path, body) => parseAnswer(await requestText(method, path, body)),
+  };
+}
