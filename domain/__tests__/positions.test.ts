@@ -1,0 +1,42 @@
+import { formatPosition, readCoordinate, wrapLongitude } from '../positions';
+
+test.each([
+  ['36.05', 36.05],
+  ['-36,05', -36.05],
+  ['−36.05', -36.05],
+  ['36.05° S', -36.05],
+  ['s 36.05', -36.05],
+  ["40° 27.18' N", 40.453],
+  ['38-05-06 N', 38.085],
+  ['38°05′06″N', 38.085],
+  ['-0 30 00', -0.5],
+])('the latitude "%s" reads as %d', (typed, degrees) => {
+  expect(readCoordinate(typed, 'lat')).toEqual({ ok: true, value: expect.closeTo(degrees, 9) });
+});
+
+test.each([
+  ['36.5, -6.3', /Enter a latitude/],
+  ['36 75', /Enter a latitude/],
+  ['north', /Enter a latitude/],
+  ['36.05 W', /takes N or S/],
+  ['-36.05 N', /disagree/],
+  ['90.5', /between -90 and 90/],
+])('the latitude "%s" is refused with its cause', (typed, problem) => {
+  expect(readCoordinate(typed, 'lat')).toEqual({
+    ok: false,
+    problem: expect.stringMatching(problem),
+  });
+});
+
+test('a position shows four decimals and its hemispheres', () => {
+  expect(formatPosition({ lat: 36.05, lon: -4.75 })).toBe('36.0500° N, 4.7500° W');
+});
+
+test.each([
+  [181, -179],
+  [-181, 179],
+  [540, -180],
+  [12, 12],
+])('the longitude %d wraps to %d', (lon, wrapped) => {
+  expect(wrapLongitude(lon)).toBe(wrapped);
+});
