@@ -9,7 +9,9 @@ export async function openDatabase(url: string): Promise<Database> {
   const database = connect(url);
   try {
     await sql`select 1`.execute(database).catch(error => {
-      throw new Refusal('unavailable', `Cannot connect to PostgreSQL at DATABASE_URL. ${error}`);
+      // When each of a host's addresses refuses, Node's error has a code and no message.
+      const reason = error.message || error.code;
+      throw new Refusal('unavailable', `Cannot connect to PostgreSQL at DATABASE_URL: ${reason}`);
     });
     await migrate(database);
     return database;
