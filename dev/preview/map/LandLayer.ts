@@ -23,7 +23,7 @@ export class LandLayer extends GridLayer {
       context.scale(devicePixelRatio, devicePixelRatio);
       context.translate(-x * TILE_SIZE, -y * TILE_SIZE);
       context.scale(2 ** z, 2 ** z);
-      context.fillStyle = colors.mapLand;
+      context.fillStyle = colors.land;
       context.fill(land);
     }
     return tile;

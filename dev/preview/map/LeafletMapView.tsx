@@ -58,5 +58,5 @@ const fillParent: CSSProperties = {
   inset: 0,
   // Keeps Leaflet's panes under the app's own controls.
   isolation: 'isolate',
-  background: colors.mapWater,
+  background: colors.water,
 };
