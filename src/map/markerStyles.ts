@@ -1,0 +1,17 @@
+import { StyleSheet } from 'react-native';
+import { colors } from '../styles/colors';
+import { radius, sizes } from '../styles/spacing';
+
+export const markerLayers = { wreck: 1, cluster: 2, selected: 3 } as const;
+
+export const markerStyles = StyleSheet.create({
+  square: { width: '100%', height: '100%', alignItems: 'center', justifyContent: 'center' },
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: sizes.outline,
+    borderColor: colors.onPrimary,
+    borderRadius: radius.round,
+    backgroundColor: colors.primary,
+  },
+});

@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RoundButton } from '../../components/RoundButton';
+import { SearchBox } from '../../components/SearchBox';
+import type { IndexedPage } from '../../services/pins/indexedPage';
+import { isFiltering, type MapFilter } from '../../services/pins/mapFilter';
+import { colors } from '../../styles/colors';
+import { radius, sizes, spacing } from '../../styles/spacing';
+import { effects } from '../../styles/theme';
+import { FilterSheet } from './FilterSheet';
+
+interface Props {
+  search: string;
+  onSearchChange: (search: string) => void;
+  pages: IndexedPage[];
+  filter: MapFilter;
+  onFilterChange: (filter: MapFilter) => void;
+}
+
+/** From the top of the screen to the foot of the controls. */
+export function useTopControlsHeight(): number {
+  return useSafeAreaInsets().top + spacing.medium + sizes.touchTarget;
+}
+
+export function TopControls({ search, onSearchChange, pages, filter, onFilterChange }: Props) {
+  const { t } = useTranslation();
+  const height = useTopControlsHeight();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function apply(chosen: MapFilter) {
+    setIsSheetOpen(false);
+    onFilterChange(chosen);
+  }
+
+  return (
+    <View style={[styles.row, { height }]}>
+      <SearchBox
+        label={t('explore.search')}
+        value={search}
+        onChange={onSearchChange}
+        style={styles.search}
+      />
+      <View>
+        <RoundButton
+          icon="filter-variant"
+          label={t('explore.filters.title')}
+          onPress={() => setIsSheetOpen(true)}
+        />
+        {isFiltering(filter) && (
+          <View accessible role="img" aria-label={t('explore.filters.areOn')} style={styles.mark} />
+        )}
+      </View>
+      {isSheetOpen && (
+        <FilterSheet
+          pages={pages}
+          filter={filter}
+          onApply={apply}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    position: 'absolute',
+    top: 0,
+    left: spacing.regular,
+    right: spacing.regular,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.medium,
+    pointerEvents: 'box-none',
+  },
+  search: { flex: 1, borderWidth: 0, ...effects.floating },
+  mark: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: sizes.iconSmall,
+    height: sizes.iconSmall,
+    borderWidth: sizes.outline,
+    borderColor: colors.page,
+    borderRadius: radius.round,
+    backgroundColor: colors.buoy,
+    pointerEvents: 'none',
+  },
+});
