@@ -17,7 +17,7 @@ import type { VersionedPins } from './RecordStore';
 const countries = countriesByName();
 
 const recordParams = z.object({ id: recordIdSchema });
-const pageParams = z.object({ page: z.string().regex(/^\d{1,5}$/, 'That is not a map page.') });
+const pageParams = z.object({ page: z.string().regex(/^\d{1,5}$/) });
 
 // A page can lose its last pin just after a phone saw it listed, and that is no error.
 const emptyPage: VersionedPins = { version: 'empty', pins: [] };

@@ -6,6 +6,8 @@ import { readAs, unreadable, type Reading } from '@lagan/domain/reading';
 import { readYear } from '@lagan/domain/years';
 import { alpha3ToAlpha2 } from 'i18n-iso-countries';
 
+const readText = readAs<string>;
+
 function readCountry(cell: string): Reading<string> {
   const code = countryCodeSchema.safeParse(alpha3ToAlpha2(cell.toUpperCase()) ?? cell);
   return code.success ? readAs(code.data) : unreadable('Enter a country code, such as ES or ESP.');
@@ -20,23 +22,23 @@ function readAccuracy(cell: string): Reading<PositionAccuracy> {
 
 /** Every field that a file can fill, and how its cell is read. */
 export const cellReaders = {
-  reference: readAs,
-  title: readAs,
+  reference: readText,
+  title: readText,
   countryCode: readCountry,
   yearFrom: readYear,
   yearTo: readYear,
-  summary: readAs,
+  summary: readText,
   lat: cell => readCoordinate(cell, 'lat'),
   lon: cell => readCoordinate(cell, 'lon'),
   positionAccuracy: readAccuracy,
-  vesselType: readAs,
+  vesselType: readText,
   builtYear: readYear,
   lostYear: readYear,
-  cause: readAs,
+  cause: readText,
   lengthM: readNumber,
   tonnage: readNumber,
   depthM: readNumber,
-  history: readAs,
+  history: readText,
 } satisfies Record<string, (cell: string) => Reading<string | number>>;
 
 export type ImportField = keyof typeof cellReaders;

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { formatNumber } from '@lagan/domain/numbers';
 import { Command, InvalidArgumentError } from 'commander';
+import { createPostgresAccountStore } from '../accounts/postgresAccountStore';
 import { withDatabase } from '../admin/withDatabase';
 import { systemClock } from '../clock';
 import type { Database } from '../db/Database';
@@ -40,16 +41,20 @@ function describeProblem({ row, field, cell, message }: ImportProblem): string {
   return `Row ${row}: ${field} ${JSON.stringify(cell)} is left out. ${message}`;
 }
 
+async function readBytes(file: string): Promise<Buffer> {
+  try {
+    return await readFile(file);
+  } catch (error) {
+    throw new Refusal('not_found', `Cannot read ${file}. ${error}`);
+  }
+}
+
 async function findCuratorId(database: Database, email: string): Promise<string> {
-  const user = await database
-    .selectFrom('users')
-    .select(['id', 'isCurator'])
-    .where('email', '=', email.trim().toLowerCase())
-    .executeTakeFirst();
-  if (!user?.isCurator) {
+  const account = await createPostgresAccountStore(database).findByEmail(email.toLowerCase());
+  if (!account?.isCurator) {
     throw new Refusal('curators_only', `${email} is not a curator. Run grant-curator first.`);
   }
-  return user.id;
+  return account.id;
 }
 
 async function storeAs(email: string | undefined, wrecks: ImportedWreck[]): Promise<void> {
@@ -66,7 +71,10 @@ async function storeAs(email: string | undefined, wrecks: ImportedWreck[]): Prom
 
 async function importFile(file: string, options: ImportOptions): Promise<void> {
   const status = options.publish ? 'published' : 'draft';
-  const { wrecks, problems } = readRegister(await readFile(file), { status, mapping: options.map });
+  const { wrecks, problems } = readRegister(await readBytes(file), {
+    status,
+    mapping: options.map,
+  });
   problems.forEach(problem => console.error(describeProblem(problem)));
 
   if (!options.dryRun) {
@@ -76,7 +84,7 @@ async function importFile(file: string, options: ImportOptions): Promise<void> {
   const outcome = options.dryRun ? 'Dry run, so nothing was stored.' : `Imported as ${status}.`;
   const summary = `${outcome} Wrecks: ${formatNumber(wrecks.length)}. Cells left out: ${formatNumber(problems.length)}.`;
   if (options.json) {
-    wrecks.forEach(wreck => console.log(JSON.stringify(wreck)));
+    console.log(wrecks.map(wreck => JSON.stringify(wreck)).join('\n'));
     console.error(summary);
   } else {
     console.log(summary);

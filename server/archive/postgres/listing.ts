@@ -1,14 +1,21 @@
 import type { RecordSummary } from '@lagan/domain/archive/listing';
 import { sql, type InferResult } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../db/Database';
 import type { ListPlace, RecordFilter } from '../RecordStore';
 
 export function selectSummaries(database: Database, { type, country, status }: RecordFilter) {
+  // A join would read the wreck of every match. A subquery runs only for those within the limit.
   let query = database
     .selectFrom('records')
-    .leftJoin('wrecks', 'recordId', 'id')
     .select(['id', 'type', 'title', 'countryCode', 'status', 'yearFrom', 'yearTo'])
-    .select(['lostYear', 'lat', 'lon', 'positionAccuracy']);
+    .select(({ selectFrom }) =>
+      jsonObjectFrom(
+        selectFrom('wrecks')
+          .select(['lostYear', 'lat', 'lon', 'positionAccuracy'])
+          .whereRef('recordId', '=', 'id'),
+      ).as('wreck'),
+    );
   if (type !== undefined) {
     query = query.where('type', 'in', type);
   }
@@ -23,12 +30,12 @@ export function selectSummaries(database: Database, { type, country, status }: R
 
 export type SummaryQuery = ReturnType<typeof selectSummaries>;
 
-function toSummary({ id, lat, lon, ...fields }: InferResult<SummaryQuery>[number]): RecordSummary {
-  return {
-    ...fields,
-    id: String(id),
-    position: lat === null || lon === null ? null : { lat, lon },
-  };
+const notAWreck = { lostYear: null, lat: null, lon: null, positionAccuracy: null };
+
+function toSummary({ id, wreck, ...common }: InferResult<SummaryQuery>[number]): RecordSummary {
+  const { lostYear, lat, lon, positionAccuracy } = wreck ?? notAWreck;
+  const position = lat === null || lon === null ? null : { lat, lon };
+  return { ...common, id: String(id), lostYear, position, positionAccuracy };
 }
 
 /** Title and id settle whatever order the query leaves open. */

@@ -34,7 +34,10 @@ const records = sql`
   create index records_by_type on records (type, folded_title, id);
   create index records_by_country on records (status, country_code, folded_title, id);
   create index records_by_curator on records (created_by);
-  create index records_by_trigram on records using gin (folded_title gin_trgm_ops);
+
+  -- Every search reads the whole pending list, so it is kept short.
+  create index records_by_trigram on records using gin (folded_title gin_trgm_ops)
+    with (gin_pending_list_limit = 256);
 `;
 
 const wrecks = sql`

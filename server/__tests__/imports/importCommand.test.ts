@@ -1,0 +1,98 @@
+import { spawnSync } from 'node:child_process';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { sql } from 'kysely';
+import { createAccount } from '../../../dev/fake-api/accounts';
+import { archiveClient } from '../archive/archiveClient';
+import { describePostgresApi } from '../support/describeApi';
+
+const adminCommand = path.join(__dirname, '../../admin/main.ts');
+const folder = mkdtempSync(path.join(tmpdir(), 'lagan-import-'));
+const file = path.join(folder, 'wrecks.csv');
+const mapping = ['--map', 'reference=id', 'title=name', '--map', 'lat=y', 'lon=x', 'depthM=depth'];
+
+beforeAll(() => writeFileSync(file, 'id,name,y,x,depth\nW1,Vasa,59.3,18.1,32\nW2,Mars,,,deep\n'));
+afterAll(() => rmSync(folder, { recursive: true }));
+
+function runImport(options: string[], databaseUrl = '') {
+  return spawnSync(
+    process.execPath,
+    ['--import', 'tsx', adminCommand, 'import', file, ...mapping, ...options],
+    {
+      env: { ...process.env, DATABASE_URL: databaseUrl },
+      encoding: 'utf8',
+    },
+  );
+}
+
+describe('the import command without a database', () => {
+  test('--dry-run --json prints one wreck a line and nothing else', () => {
+    const lines = runImport(['--dry-run', '--json']).stdout.trimEnd().split('\n');
+
+    expect(lines.map(line => JSON.parse(line))).toMatchObject([
+      { reference: 'W1', title: 'Vasa', lat: 59.3, lon: 18.1, depthM: 32 },
+      { reference: 'W2', title: 'Mars', lat: null, lon: null, depthM: null },
+    ]);
+  });
+
+  test('an unreadable cell is reported with its row', () => {
+    expect(runImport(['--dry-run']).stderr).toContain('Row 3: depthM "deep" is left out.');
+  });
+
+  test.each([
+    [[], 'Name a curator with --as EMAIL'],
+    [['--map', 'ship=name'], 'The fields are reference, title,'],
+    [['--map', 'title=id'], 'The field title is mapped twice.'],
+  ])('the options %j are refused', (options, message) => {
+    expect(runImport(options)).toMatchObject({
+      status: 1,
+      stderr: expect.stringContaining(message),
+    });
+  });
+});
+
+describePostgresApi('the import command', getApi => {
+  const curator = archiveClient(getApi, 'curator');
+
+  async function importAs(role: 'curator' | 'researcher', ...options: string[]) {
+    const { email } = await createAccount(getApi(), { role });
+    return runImport(['--as', email, ...options], getApi().databaseUrl);
+  }
+
+  test('wrecks are stored as drafts', async () => {
+    await importAs('curator');
+
+    expect(await curator.listTitles({ status: 'draft' })).toEqual(['Mars', 'Vasa']);
+  });
+
+  test('--publish puts those with a position on the map', async () => {
+    await importAs('curator', '--publish');
+
+    expect((await curator.get('map/pages/0')).body.title).toEqual(['Vasa']);
+  });
+
+  test("each wreck keeps its register's reference", async () => {
+    await importAs('curator');
+
+    const stored = getApi().database.selectFrom('wrecks').select('reference').orderBy('recordId');
+    expect(await stored.execute()).toEqual([{ reference: 'W1' }, { reference: 'W2' }]);
+  });
+
+  test('a researcher cannot import', async () => {
+    expect(await importAs('researcher')).toMatchObject({
+      status: 1,
+      stderr: expect.stringContaining('is not a curator'),
+    });
+  });
+
+  test('a failure at the last step stores nothing', async () => {
+    const { database } = getApi();
+    await sql`alter table pin_pages add constraint always_fails check (false)`.execute(database);
+    const { stderr } = await importAs('curator', '--publish');
+    await sql`alter table pin_pages drop constraint always_fails`.execute(database);
+
+    expect(stderr).toContain('always_fails');
+    expect(await curator.listTitles({ status: 'any' })).toEqual([]);
+  });
+});
