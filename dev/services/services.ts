@@ -3,7 +3,7 @@ import path from 'node:path';
 export interface Service {
   name: string;
   command: string;
-  env: Record<string, string | number>;
+  env?: Record<string, string | number>;
   /** Answers with success once the service is ready. */
   readyUrl: string;
 }
@@ -65,7 +65,6 @@ export function metroService(port: number): Service {
   return {
     name: 'Metro',
     command: `react-native start --no-interactive --port ${port}`,
-    env: {},
     readyUrl: `${localUrl(port)}/status`,
   };
 }
@@ -79,9 +78,12 @@ export function previewService(ports: Ports): Service {
   };
 }
 
+/** Vite runs one preview of a project at a time, and each journey needs its own. */
 export function builtPreviewService(ports: Ports, buildFolder: string): Service {
+  const options = `-a ${LOOPBACK} --port ${ports.preview} --proxy ${localUrl(ports.api)} --silent`;
   return {
-    ...previewService(ports),
-    command: `vite preview dev/preview --logLevel silent --outDir "${buildFolder}" --port ${ports.preview}`,
+    name: 'Preview',
+    command: `http-server "${buildFolder}" ${options}`,
+    readyUrl: localUrl(ports.preview),
   };
 }

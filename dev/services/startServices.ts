@@ -19,7 +19,7 @@ async function untilReady({ name, readyUrl }: Service, giveUp: AbortSignal): Pro
     }
     await sleep(POLL_INTERVAL_MS);
   }
-  throw new Error(`${name} did not start.`);
+  throw new Error(`Stopped waiting for ${name}: ${giveUp.reason}.`);
 }
 
 /** Resolves once every service answers. When one of them ends, the others are stopped. */
@@ -39,8 +39,8 @@ export async function startServices(services: Service[]): Promise<RunningService
   }
 
   const giveUp = new AbortController();
-  const deadline = setTimeout(() => giveUp.abort(), START_TIMEOUT_MS);
-  void endedCleanly.then(() => giveUp.abort());
+  const deadline = setTimeout(() => giveUp.abort('it took too long'), START_TIMEOUT_MS);
+  void endedCleanly.then(() => giveUp.abort('one of the services ended'));
   try {
     await Promise.all(services.map(service => untilReady(service, giveUp.signal)));
     return { endedCleanly, stop };

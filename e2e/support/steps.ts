@@ -9,6 +9,7 @@ export const button = byRole('button');
 export const checkbox = byRole('checkbox');
 export const field = byRole('textbox');
 export const heading = byRole('heading');
+export const radio = byRole('radio');
 export const tab = byRole('tab');
 
 /** Screens that are covered or in another tab stay in the page, so this leaves them out. */
