@@ -41,6 +41,16 @@ function describeProblem({ row, field, cell, message }: ImportProblem): string {
   return `Row ${row}: ${field} ${JSON.stringify(cell)} is left out. ${message}`;
 }
 
+function printJsonLines(wrecks: ImportedWreck[]): void {
+  // A reader such as `head` closes the pipe early, which is no failure.
+  process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+    if (error.code !== 'EPIPE') {
+      throw error;
+    }
+  });
+  console.log(wrecks.map(wreck => JSON.stringify(wreck)).join('\n'));
+}
+
 async function readBytes(file: string): Promise<Buffer> {
   try {
     return await readFile(file);
@@ -84,7 +94,7 @@ async function importFile(file: string, options: ImportOptions): Promise<void> {
   const outcome = options.dryRun ? 'Dry run, so nothing was stored.' : `Imported as ${status}.`;
   const summary = `${outcome} Wrecks: ${formatNumber(wrecks.length)}. Cells left out: ${formatNumber(problems.length)}.`;
   if (options.json) {
-    console.log(wrecks.map(wreck => JSON.stringify(wreck)).join('\n'));
+    printJsonLines(wrecks);
     console.error(summary);
   } else {
     console.log(summary);
