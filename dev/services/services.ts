@@ -77,13 +77,3 @@ export function previewService(ports: Ports): Service {
     readyUrl: localUrl(ports.preview),
   };
 }
-
-/** Vite runs one preview of a project at a time, and each journey needs its own. */
-export function builtPreviewService(ports: Ports, buildFolder: string): Service {
-  const options = `-a ${LOOPBACK} --port ${ports.preview} --proxy ${localUrl(ports.api)} --silent`;
-  return {
-    name: 'Preview',
-    command: `http-server "${buildFolder}" ${options}`,
-    readyUrl: localUrl(ports.preview),
-  };
-}

@@ -4,17 +4,11 @@ import getPort from 'get-port';
 import { createThrowawayDatabase } from '../../dev/database';
 import { ApiClient } from '../../dev/seed/ApiClient';
 import { createTestAccounts } from '../../dev/seed/createTestAccounts';
-import {
-  apiService,
-  builtPreviewService,
-  localUrl,
-  LOOPBACK,
-  mailboxService,
-} from '../../dev/services/services';
+import { apiService, localUrl, LOOPBACK, mailboxService } from '../../dev/services/services';
 import { startServices } from '../../dev/services/startServices';
 import { testLogins } from '../../dev/testLogins';
-import { previewBuildFolder } from './buildPreview';
 import { Mailbox } from './Mailbox';
+import { servePreview } from './servePreview';
 
 interface ServerFixtures {
   databaseUrl: string;
@@ -46,13 +40,14 @@ export const testWithServer = test.extend<ServerFixtures>({
     const services = await startServices([
       apiService(ports, { host: LOOPBACK, databaseUrl, dataFolder }),
       mailboxService(ports, dataFolder),
-      builtPreviewService(ports, previewBuildFolder),
     ]);
+    const preview = await servePreview(ports);
     await use({
       api: localUrl(ports.api),
       mailbox: localUrl(ports.mailbox),
       preview: localUrl(ports.preview),
     });
+    await preview.close();
     await services.stop();
   },
 

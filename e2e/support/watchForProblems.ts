@@ -4,6 +4,8 @@ import { LOOPBACK } from '../../dev/services/services';
 const messagesThatAreNotOurs = [
   // Chromium logs each refused or offline request, even when the app handles it.
   /^Failed to load resource/,
+  // Paper asks for the phone's animation driver, which a browser lacks.
+  /^Animated: `useNativeDriver` is not supported/,
 ];
 
 /** Adds console warnings, errors and requests to other hosts to `problems`. */
