@@ -5,7 +5,12 @@ import { radius, sizes } from '../styles/spacing';
 export const markerLayers = { wreck: 1, cluster: 2, selected: 3 } as const;
 
 export const markerStyles = StyleSheet.create({
-  square: { width: '100%', height: '100%', alignItems: 'center', justifyContent: 'center' },
+  square: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   disc: {
     alignItems: 'center',
     justifyContent: 'center',

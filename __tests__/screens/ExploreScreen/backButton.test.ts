@@ -14,14 +14,17 @@ function giveBackButton() {
     return { remove: () => listeners.delete(listener) };
   });
   const press = { type: 'hardwareBackPress', timeStamp: 0 };
-  return () => act(() => [...listeners].reverse().some(listener => listener(press)));
+  return () =>
+    act(() => {
+      [...listeners].reverse().some(listener => listener(press));
+    });
 }
 
 afterEach(() => jest.replaceProperty(Platform, 'OS', 'ios'));
 
 test("Android's back button closes the preview", async () => {
-  await exploreWith(offCadiz);
   const pressBack = giveBackButton();
+  await exploreWith(offCadiz);
   await tap('Santa Clara');
 
   pressBack();
@@ -30,8 +33,8 @@ test("Android's back button closes the preview", async () => {
 });
 
 test("Android's back button leaves the preview alone from another tab", async () => {
-  await exploreWith(offCadiz);
   const pressBack = giveBackButton();
+  await exploreWith(offCadiz);
   await tap('Santa Clara');
   await openTab('Profile');
 
@@ -42,8 +45,8 @@ test("Android's back button leaves the preview alone from another tab", async ()
 });
 
 test("Android's back button ends a search", async () => {
-  await exploreWith(offCadiz);
   const pressBack = giveBackButton();
+  await exploreWith(offCadiz);
   await fillIn({ 'Search wrecks': 'Santa' });
 
   pressBack();

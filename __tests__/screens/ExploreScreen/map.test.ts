@@ -23,6 +23,16 @@ test('the first view goes to where the wrecks are', async () => {
   await expectMarkers(['Dunbar']);
 });
 
+test('wrecks that arrive late do not move a map that the user has moved', async () => {
+  const { publish } = await exploreWith();
+  moveMap(offCadiz.lat, offCadiz.lon, 12);
+  await Promise.all([publish(offCadiz), publish(offPorto)]);
+
+  await visitAgain();
+
+  await expectMarkers(['Santa Clara']);
+});
+
 test('zooming out gathers pins into a cluster', async () => {
   await exploreWith(offCadiz, offPorto);
 

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { ScreenStatusBar } from '../../components/ScreenStatusBar';
@@ -10,15 +9,11 @@ import { SelectionCard } from './SelectionCard';
 import { TopControls, useTopControlsHeight } from './TopControls';
 import { useExplore } from './useExplore';
 
-const WESTERN_EUROPE = { center: { lat: 44, lon: -8 }, zoom: 3 };
-
 export function ExploreScreen() {
   const { t } = useTranslation();
   const { map, index, filter, search, selection, ...explore } = useExplore();
   const controlsHeight = useTopControlsHeight();
-  const [cardHeight, setCardHeight] = useState(0);
   const isSearching = search.trim() !== '';
-  const hasCard = selection.length > 0;
 
   function putEverythingAway() {
     Keyboard.dismiss();
@@ -32,8 +27,7 @@ export function ExploreScreen() {
         <FramedMap
           {...map}
           label={t('explore.map')}
-          initialCamera={WESTERN_EUROPE}
-          padding={{ top: controlsHeight, bottom: hasCard ? cardHeight : 0 }}
+          padding={{ top: controlsHeight, bottom: explore.cardHeight }}
           onPress={putEverythingAway}
           style={styles.fill}
         >
@@ -41,12 +35,12 @@ export function ExploreScreen() {
         </FramedMap>
         <View style={[styles.bottom, { top: controlsHeight }]}>
           <MyLocation onFound={explore.zoomInOn} />
-          {hasCard && (
+          {selection.length > 0 && (
             <SelectionCard
               pins={selection}
               onOpen={explore.openRecord}
               onClose={explore.clearSelection}
-              onHeightChange={setCardHeight}
+              onHeightChange={explore.setCardHeight}
             />
           )}
         </View>

@@ -6,27 +6,52 @@ import { noFilter, type MapFilter } from '../../services/pins/mapFilter';
 import { countPins } from '../../services/pins/pinQueries';
 import { areaWithin, wholeWorld } from '../../services/pins/world';
 
+/** Western Europe, until there are pins to frame. */
+export const openingCamera: Camera = { center: { lat: 44, lon: -8 }, zoom: 3 };
+
+// Latitude is left out, because the map's padding shifts it too.
+function isOpeningView({ center, zoom }: Camera): boolean {
+  const degreesAway = Math.abs(center.lon - openingCamera.center.lon);
+  return degreesAway < 1 && Math.round(zoom) === openingCamera.zoom;
+}
+
 /** Where the map looks. It is never stored, because it can come from the user's location. */
-export function useCamera(pages: IndexedPage[]) {
+export function useCamera(pages: IndexedPage[], cardHeight: number) {
   const mapRef = useRef<MapHandle>(null);
-  const hasFlown = useRef(false);
+  const lastFlight = useRef<Camera | null>(null);
+  const hasMoved = useRef(false);
   const [viewport, setViewport] = useState<Viewport | null>(null);
 
   function flyTo(camera: Camera) {
-    hasFlown.current = true;
+    hasMoved.current = true;
+    lastFlight.current = camera;
     mapRef.current?.flyTo(camera);
   }
 
-  // The first pins to arrive are framed, unless the user has already asked for another place.
+  function followViewport(reported: Viewport) {
+    if (!isOpeningView(reported)) {
+      hasMoved.current = true;
+    }
+    setViewport(reported);
+  }
+
+  // The first pins to arrive are framed, unless the user has already gone somewhere else.
   useEffect(() => {
-    if (!hasFlown.current) {
+    if (!hasMoved.current) {
       cameraShowing({ pages, filter: noFilter, area: wholeWorld }).then(camera => {
-        if (camera && !hasFlown.current) {
+        if (camera && !hasMoved.current) {
           flyTo(camera);
         }
       });
     }
   }, [pages]);
+
+  // A card is measured only after its flight has begun, so the flight is aimed again above it.
+  useEffect(() => {
+    if (cardHeight > 0 && lastFlight.current) {
+      flyTo(lastFlight.current);
+    }
+  }, [cardHeight]);
 
   /** Moves only if the filter leaves nothing in sight. */
   async function bringMatchesIntoView(filter: MapFilter) {
@@ -39,5 +64,5 @@ export function useCamera(pages: IndexedPage[]) {
     }
   }
 
-  return { mapRef, viewport, setViewport, flyTo, bringMatchesIntoView };
+  return { mapRef, viewport, followViewport, flyTo, bringMatchesIntoView };
 }

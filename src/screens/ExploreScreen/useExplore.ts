@@ -11,7 +11,7 @@ import type { Cluster } from '../../services/pins/clusters';
 import type { Pin } from '../../services/pins/indexedPage';
 import { noFilter, type MapFilter } from '../../services/pins/mapFilter';
 import { listPins } from '../../services/pins/pinQueries';
-import { useCamera } from './useCamera';
+import { openingCamera, useCamera } from './useCamera';
 import { useSelection } from './useSelection';
 
 const BAY_ZOOM = 10;
@@ -19,8 +19,13 @@ const BAY_ZOOM = 10;
 export function useExplore() {
   const navigation = useAppNavigation();
   const index = usePinIndex();
-  const { mapRef, viewport, setViewport, flyTo, bringMatchesIntoView } = useCamera(index.pages);
   const { selection, select } = useSelection(index.pages);
+  const [measuredCardHeight, setCardHeight] = useState(0);
+  const cardHeight = selection.length > 0 ? measuredCardHeight : 0;
+  const { mapRef, viewport, followViewport, flyTo, bringMatchesIntoView } = useCamera(
+    index.pages,
+    cardHeight,
+  );
   const [filter, setFilter] = useState(noFilter);
   const [search, setSearch] = useState('');
 
@@ -78,7 +83,7 @@ export function useExplore() {
   });
 
   return {
-    map: { ref: mapRef, markers, onViewportChange: setViewport },
+    map: { ref: mapRef, initialCamera: openingCamera, markers, onViewportChange: followViewport },
     index,
     filter,
     applyFilter,
@@ -87,6 +92,8 @@ export function useExplore() {
     showSearchResult,
     selection,
     clearSelection: () => select([]),
+    cardHeight,
+    setCardHeight,
     openRecord,
     zoomInOn,
   };

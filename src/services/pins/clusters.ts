@@ -9,7 +9,7 @@ const CLUSTER_RADIUS_DP = 64;
 /** One or more wrecks that the map draws as one marker. */
 export interface Cluster {
   count: number;
-  /** A wreck in the cluster's busiest part. The marker stands on it, and so never inland. */
+  /** A wreck in the cluster's busiest part. The marker stands on it, as a mean can lie inland. */
   pin: Pin;
   /** Finds exactly the wrecks that were counted. */
   members: PinQuery;
