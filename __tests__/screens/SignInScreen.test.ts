@@ -64,7 +64,7 @@ test('Retry signs in once the API answers again', async () => {
 
 test('a slow call times out', async () => {
   const { api, account } = await openWithAccount();
-  jest.useFakeTimers({ advanceTimers: true });
+  jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'setImmediate'] });
   api.delayBy(REQUEST_TIMEOUT_MS * 2);
 
   await signIn(account);

@@ -59,7 +59,7 @@ export async function editRecord(
   if (saved === null) {
     throw new Refusal(
       'conflict',
-      'This record was changed after you opened it, so your edits were not saved. Open it again to see the newest version.',
+      'Another curator changed this record after you opened it, so your edits were not saved.',
     );
   }
   return saved;
