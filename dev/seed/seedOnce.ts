@@ -25,7 +25,7 @@ export async function seedOnce(apiUrl: string, databaseUrl: string, wrecks: Wrec
     if (!tables.some(table => table.name === FINISHED_MARK)) {
       await createTestAccounts(database);
       await publishMissing(apiUrl, wrecks);
-      await database.schema.createTable(FINISHED_MARK).execute();
+      await database.schema.createTable(FINISHED_MARK).addColumn('mark', 'boolean').execute();
     }
   } finally {
     await database.destroy();

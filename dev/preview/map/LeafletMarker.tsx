@@ -40,7 +40,9 @@ export function LeafletMarker({ map, marker }: Props) {
 }
 
 const bareButton: CSSProperties = {
-  display: 'flex',
+  display: 'grid',
+  width: '100%',
+  height: '100%',
   padding: 0,
   border: 0,
   background: 'none',
