@@ -25,6 +25,11 @@ export const yearSchema = z
   .max(limits.latestYear, outOfRange)
   .refine(year => year !== 0, 'There is no year 0. Use 1 BC or 1.');
 
+export const periodIsInOrder = z.refine<{ yearFrom: number | null; yearTo: number | null }>(
+  ({ yearFrom, yearTo }) => yearFrom === null || yearTo === null || yearFrom <= yearTo,
+  { path: ['yearTo'], message: 'The period cannot end before it starts.' },
+);
+
 /** Reads `1915`, `-20`, `20 BC` and `AD 79`. */
 export function readYear(typed: string): Reading<number> {
   const text = withPlainMinus(typed.trim().toUpperCase()).replace(/([A-Z])\./g, '$1');

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { countryCodeSchema } from '../countries';
 import { limits } from '../limits';
 import { requiredTextSchema, textSchema } from '../text';
-import { yearSchema } from '../years';
+import { periodIsInOrder, yearSchema } from '../years';
 
 export const recordTypeSchema = z.enum(['wreck', 'expedition', 'trade', 'route']);
 export const recordStatusSchema = z.enum(['draft', 'published']);
@@ -24,7 +24,4 @@ export const commonFieldsSchema = z
     summary: textSchema(limits.summaryLength).default(''),
     status: recordStatusSchema.default('draft'),
   })
-  .refine(({ yearFrom, yearTo }) => yearFrom === null || yearTo === null || yearFrom <= yearTo, {
-    path: ['yearTo'],
-    message: 'The period cannot end before it starts.',
-  });
+  .check(periodIsInOrder);

@@ -29,6 +29,7 @@ export function CountryList({ countries, chosenCodes, onPress, role }: Props) {
         data={countries.filter(country => containsText(country.name, search))}
         keyExtractor={country => country.code}
         keyboardShouldPersistTaps="handled"
+        nestedScrollEnabled
         renderItem={({ item }) => (
           <CheckRow
             role={role}

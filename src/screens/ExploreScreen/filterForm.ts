@@ -1,5 +1,5 @@
 import { recordTypeSchema } from '@lagan/domain/archive/commonFields';
-import { yearSchema } from '@lagan/domain/years';
+import { periodIsInOrder, yearSchema } from '@lagan/domain/years';
 import { z } from 'zod';
 import { typedYear, yearText } from '../../components/form/typedValues';
 import type { MapFilter } from '../../services/pins/mapFilter';
@@ -13,10 +13,7 @@ export const filterFormSchema = z
     yearFrom: yearField,
     yearTo: yearField,
   })
-  .refine(({ yearFrom, yearTo }) => yearFrom === null || yearTo === null || yearFrom <= yearTo, {
-    path: ['yearTo'],
-    message: 'The period cannot end before it starts.',
-  });
+  .check(periodIsInOrder);
 
 export function typedFilter(filter: MapFilter): z.input<typeof filterFormSchema> {
   return { ...filter, yearFrom: yearText(filter.yearFrom), yearTo: yearText(filter.yearTo) };
