@@ -119,8 +119,12 @@ module.exports = defineConfig(
     extends: [jest.configs['flat/recommended']],
     rules: { 'jest/expect-expect': ['error', { assertFunctionNames: ['expect*', 'fc.assert'] }] },
   },
-  // Playwright's fixtures call a function named `use`, which is not React's.
-  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  { files: ['**/__tests__/support/**'], rules: { 'jest/no-export': 'off' } },
+  {
+    // A Playwright fixture must destructure its first parameter, and its `use` is not React's.
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': 'off', 'react-hooks/rules-of-hooks': 'off' },
+  },
 
   banImports(['src/**'], [...aboveTheAdapters, noScreens]),
   banImports(['App.tsx', 'src/navigation/**', 'src/screens/**'], aboveTheAdapters),
