@@ -7,6 +7,7 @@ const untranspiledPackages = [
   '@shopify/flash-list',
   'supercluster',
   'kdbush',
+  'uuid',
 ];
 
 const phone = {

@@ -1,6 +1,7 @@
 const minute = 60;
 const hour = 60 * minute;
 const day = 24 * hour;
+const megabyte = 1024 * 1024;
 
 export const limits = {
   emailLength: 254,
@@ -19,7 +20,7 @@ export const limits = {
     byNetworkAtAccount: { times: 10, perSeconds: 15 * minute },
     inReserve: { times: 2, perSeconds: 15 * minute },
   },
-  requestBytes: 1_048_576,
+  requestBytes: megabyte,
 
   recordTitleLength: 300,
   shortTextLength: 500,
@@ -30,9 +31,19 @@ export const limits = {
   lengthM: 1_000,
   tonnage: 1_000_000,
   depthM: 11_000,
+  linkLength: 2_000,
+  rowTextLength: 2_000,
+  rowsInList: 200,
+  routePoints: 500,
+
+  uploadBytes: { image: 15 * megabyte, document: 25 * megabyte, model: 50 * megabyte },
+  imagePixels: 120_000_000,
+  imagesPerRecord: 60,
+  mediaCacheBytes: 500 * megabyte,
 
   searchLength: 100,
   searchResults: 50,
   listPageSize: 50,
+  idsPerCheck: 500,
   idsPerPinPage: 5_000,
 } as const;

@@ -28,6 +28,8 @@ export const recordSummarySchema = z.object({
   lostYear: z.int().nullable(),
   position: positionSchema.nullable(),
   positionAccuracy: positionAccuracySchema.nullable(),
+  thumbnailId: z.string().nullable(),
+  hasModel: z.boolean(),
 });
 
 export const recordListSchema = z.object({
@@ -35,6 +37,13 @@ export const recordListSchema = z.object({
   nextCursor: z.string().nullable(),
 });
 
+/** `GET records/available?ids=` answers with those of the ids that the caller may still read. */
+export const availabilityQuerySchema = z.object({
+  ids: commaSeparated.pipe(z.array(recordIdSchema).max(limits.idsPerCheck)),
+});
+export const availabilitySchema = z.object({ ids: z.array(recordIdSchema) });
+
+export type Availability = z.infer<typeof availabilitySchema>;
 export type RecordQuery = z.infer<typeof recordQuerySchema>;
 export type RecordSummary = z.infer<typeof recordSummarySchema>;
 export type RecordList = z.infer<typeof recordListSchema>;

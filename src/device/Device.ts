@@ -4,8 +4,10 @@ import type { Files } from './Files';
 import type { Http } from './Http';
 import type { MapViewProps } from './MapView';
 import type { Permissions } from './Permissions';
+import type { Pickers } from './Pickers';
 import type { Connectivity, Lifecycle, Locator } from './sensors';
 import type { Keychain, Storage } from './storage';
+import type { ImageViewerProps, ModelViewProps } from './viewers';
 
 /** All that the app needs from the phone. The entry point hands it to `<App>`. */
 export interface Device {
@@ -17,6 +19,9 @@ export interface Device {
   lifecycle: Lifecycle;
   permissions: Permissions;
   locator: Locator;
+  pickers: Pickers;
+  ImageViewer: ComponentType<ImageViewerProps>;
+  ModelView: ComponentType<ModelViewProps>;
   ConfirmDialog: ComponentType<ConfirmDialogProps>;
   /** Null in a build with no Maps key, where mounting Google's map would crash. */
   MapView: ComponentType<MapViewProps> | null;

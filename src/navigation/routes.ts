@@ -15,7 +15,7 @@ export type GuestRoutes = {
 /** Every tab opens a record in its own stack, so that Back returns to where it was found. */
 type RecordRoutes = { RecordDetail: { recordId: string } };
 
-export type ExploreRoutes = RecordRoutes & { Explore: undefined };
+export type ExploreRoutes = RecordRoutes & { Explore: { shownRecordId?: string } | undefined };
 export type ArchiveRoutes = RecordRoutes & { Archive: undefined };
 export type ResearchRoutes = RecordRoutes & { Research: undefined };
 export type ProfileRoutes = { Profile: undefined; CuratorRecords: undefined };
@@ -31,6 +31,7 @@ export type TabRoutes = {
 export type AccountRoutes = {
   VerifyEmail: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  ModelViewer: { title: string; modelFileId: string };
   RecordEditor: { recordId: string } | { type: RecordType };
 };
 

@@ -1,0 +1,26 @@
+import type { ReactElement, Ref } from 'react';
+
+/** Fullscreen, with pinch-zoom and swipe, for as long as it is rendered. */
+export interface ImageViewerProps {
+  /** Files on the phone. Android would drop the session token from a remote image's request. */
+  uris: string[];
+  initialIndex: number;
+  renderHeader: (index: number) => ReactElement;
+  renderFooter: (index: number) => ReactElement;
+  onClose: () => void;
+}
+
+export interface ModelHandle {
+  reset(): void;
+}
+
+/** A failed view stays failed. To try again, mount a new one. */
+export interface ModelViewProps {
+  ref?: Ref<ModelHandle>;
+  label: string;
+  /** A GLB file on the phone. */
+  uri: string;
+  onProgress: (fraction: number) => void;
+  onLoad: () => void;
+  onError: () => void;
+}
