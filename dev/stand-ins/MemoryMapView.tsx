@@ -1,7 +1,12 @@
 import { wrapLongitude, type Position } from '@lagan/domain/positions';
 import { useEffect, useEffectEvent, useImperativeHandle, useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import type { Camera, MapViewProps, Viewport } from '../../src/device/MapView';
+import {
+  isDrawable,
+  type Camera,
+  type MapViewProps,
+  type Viewport,
+} from '../../src/device/MapView';
 import { positionAt, unitsPerDp, WORLD_SIZE, worldY } from '../../src/services/pins/world';
 
 const WIDTH_DP = 390;
@@ -37,6 +42,7 @@ export function MemoryMapView({
   label,
   initialCamera,
   markers,
+  lines = [],
   isStill,
   onViewportChange,
   onPress,
@@ -51,6 +57,15 @@ export function MemoryMapView({
 
   return (
     <Surface label={label} onMove={isStill ? undefined : setCamera} onPress={onPress}>
+      {lines.filter(isDrawable).map(line => (
+        <Pressable
+          key={line.key}
+          role="img"
+          aria-label={line.label}
+          style={{ borderColor: line.color }}
+          onPress={() => line.onPress?.()}
+        />
+      ))}
       {markers.map(marker => (
         <Pressable
           key={marker.key}

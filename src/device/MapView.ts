@@ -1,13 +1,6 @@
+import type { Bounds } from '@lagan/domain/geometry/bounds';
 import type { Position } from '@lagan/domain/positions';
 import type { ReactElement, Ref } from 'react';
-
-/** `west` lies from -180 up to 180. `east` is always greater, so it passes 180 on a crossing. */
-export interface Bounds {
-  west: number;
-  south: number;
-  east: number;
-  north: number;
-}
 
 /** At zoom z the world is 256 × 2^z dp wide. */
 export interface Camera {
@@ -31,6 +24,23 @@ export interface MapMarker {
   onPress?: () => void;
 }
 
+/** Each leg is straight on the map, and takes the shorter way round the world. */
+export interface MapLine {
+  key: string;
+  /** Fewer than two draw nothing. */
+  points: Position[];
+  /** A screen reader cannot reach a line on Google's map, so one that acts needs a marker too. */
+  label: string;
+  color: string;
+  width: number;
+  zIndex: number;
+  onPress?: () => void;
+}
+
+export function isDrawable(line: MapLine): boolean {
+  return line.points.length >= 2;
+}
+
 export interface MapHandle {
   flyTo(camera: Camera): void;
 }
@@ -40,12 +50,13 @@ export interface MapViewProps {
   label: string;
   initialCamera: Camera;
   markers: MapMarker[];
+  lines?: MapLine[];
   /** A still map ignores gestures, so that the page around it can scroll. */
   isStill?: boolean;
   /** Space under the app's own controls, in dp. It keeps Google's logo and the centre clear. */
   padding?: { top: number; bottom: number };
   /** Reports once the map is ready, and after each move ends. */
   onViewportChange?: (viewport: Viewport) => void;
-  /** A press on the map itself, never on a marker. */
+  /** A press on the map itself, never on a marker or a line that acts. */
   onPress?: (position: Position) => void;
 }

@@ -1,3 +1,4 @@
+import { longitudeNear } from '@lagan/domain/geometry/longitudes';
 import { wrapLongitude, type Position } from '@lagan/domain/positions';
 import {
   latLng,
@@ -21,8 +22,7 @@ export function toPosition({ lat, lng }: LatLng): Position {
 
 /** Leaflet's longitudes run on past 180, one copy of the world after another. */
 export function inVisibleWorld(map: LeafletMap, { lat, lon }: Position): LatLng {
-  const middle = map.getCenter().lng;
-  return latLng(lat, middle + wrapLongitude(lon - middle));
+  return latLng(lat, longitudeNear(map.getCenter().lng, lon));
 }
 
 /** Where Leaflet must centre for the camera's centre to be in the middle of the padded area. */

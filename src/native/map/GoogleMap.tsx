@@ -1,11 +1,15 @@
 import { useImperativeHandle, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapView, { PROVIDER_GOOGLE, type Details, type MapPressEvent } from 'react-native-maps';
-import type { MapViewProps, Viewport } from '../../device/MapView';
+import { isDrawable, type MapViewProps, type Viewport } from '../../device/MapView';
 import { toBounds, toCamera, toGoogleCamera, toPosition } from './coordinates';
+import { GoogleLine } from './GoogleLine';
 import { mapStyle } from './mapStyle';
 import { PictureMarker } from './PictureMarker';
 import { useFlights } from './useFlights';
+
+// The map is told of these presses too.
+const overlayPresses = ['marker-press', 'polyline-press'];
 
 /** Asks the map, because the region in its events is wrong across the 180th meridian. */
 async function readViewport(map: MapView): Promise<Viewport | null> {
@@ -23,6 +27,7 @@ export function GoogleMap({
   label,
   initialCamera,
   markers,
+  lines = [],
   isStill = false,
   padding,
   onViewportChange,
@@ -53,8 +58,7 @@ export function GoogleMap({
   }
 
   function handlePress({ nativeEvent }: MapPressEvent) {
-    // A press on a marker bubbles up to the map.
-    if (nativeEvent.action !== 'marker-press') {
+    if (!overlayPresses.includes(nativeEvent.action ?? 'press')) {
       onPress?.(toPosition(nativeEvent.coordinate));
     }
   }
@@ -81,6 +85,9 @@ export function GoogleMap({
         onPress={handlePress}
         onPoiClick={({ nativeEvent }) => onPress?.(toPosition(nativeEvent.coordinate))}
       >
+        {lines.filter(isDrawable).map(line => (
+          <GoogleLine key={line.key} line={line} />
+        ))}
         {markers.map(marker => (
           <PictureMarker key={marker.key} marker={marker} />
         ))}

@@ -1,6 +1,7 @@
+import type { Bounds } from '@lagan/domain/geometry/bounds';
 import { wrapLongitude, type Position } from '@lagan/domain/positions';
 import type { BoundingBox, Camera as GoogleCamera, LatLng } from 'react-native-maps';
-import type { Bounds, Camera } from '../../device/MapView';
+import type { Camera } from '../../device/MapView';
 
 export function toLatLng({ lat, lon }: Position): LatLng {
   return { latitude: lat, longitude: wrapLongitude(lon) };

@@ -1,24 +1,35 @@
+import { boundsAround } from '@lagan/domain/geometry/bounds';
+import type { Position } from '@lagan/domain/positions';
 import type { Camera } from '../../device/MapView';
 import { clusterPins, type Cluster } from './clusters';
 import { extentOfPins, type PinQuery } from './pinQueries';
-import { cameraFitting } from './world';
+import { areaWithin, cameraFitting, wholeWorld, type Frame } from './world';
 
 // This fits a small phone, yet is wider than a cluster can be: a radius and a bin on each side
 // make 192 dp, and rounding the zoom stretches that to 272 at most.
-const FRAME_DP = 280;
+const PIN_FRAME: Frame = { width: 280, height: 280 };
 
 // Wrecks that need a closer view than this lie within about a ship's length of each other.
 const CLOSEST_ZOOM = 18;
 
 const COAST_ZOOM = 8;
 
+const REGION_ZOOM = 6;
+
 // On a tall phone, Google's map may refuse to zoom out further.
 const CONTINENT_ZOOM = 3;
+
+/** The closest view that holds the positions in the frame. One spot is shown in its region. */
+export function cameraAround(positions: Position[], frame: Frame): Camera {
+  const area = positions.length > 0 ? areaWithin(boundsAround(positions)) : wholeWorld;
+  const camera = cameraFitting(area, frame);
+  return camera.zoom <= CLOSEST_ZOOM ? camera : { center: positions[0], zoom: REGION_ZOOM };
+}
 
 /** The view in which a cluster falls apart, or null if its wrecks share one spot. */
 export async function cameraSplitting(cluster: Cluster): Promise<Camera | null> {
   const extent = await extentOfPins(cluster.members);
-  const camera = extent && cameraFitting(extent, FRAME_DP);
+  const camera = extent && cameraFitting(extent, PIN_FRAME);
   return camera && camera.zoom <= CLOSEST_ZOOM ? camera : null;
 }
 
@@ -28,7 +39,7 @@ export async function cameraShowing(query: PinQuery): Promise<Camera | null> {
   if (!extent) {
     return null;
   }
-  const { center, zoom } = cameraFitting(extent, FRAME_DP);
+  const { center, zoom } = cameraFitting(extent, PIN_FRAME);
   if (zoom >= CONTINENT_ZOOM) {
     return { center, zoom: Math.min(zoom, COAST_ZOOM) };
   }

@@ -1,5 +1,6 @@
+import type { Bounds } from '@lagan/domain/geometry/bounds';
 import { wrapLongitude, type Position } from '@lagan/domain/positions';
-import type { Bounds, Camera } from '../../device/MapView';
+import type { Camera } from '../../device/MapView';
 
 /** The Mercator world as a square of whole units, which an engine with no JIT handles fastest. */
 export const WORLD_SIZE = 2 ** 30;
@@ -56,10 +57,16 @@ export function areaWithin({ west, south, east, north }: Bounds): Area {
   };
 }
 
-/** The camera that centres an area and draws its longer side `sizeDp` long. */
-export function cameraFitting({ left, top, width, height }: Area, sizeDp: number): Camera {
+/** Room on the screen, in dp. */
+export interface Frame {
+  width: number;
+  height: number;
+}
+
+/** The camera that centres an area and draws it as large as the frame allows. */
+export function cameraFitting({ left, top, width, height }: Area, frame: Frame): Camera {
   return {
     center: positionAt(left + width / 2, top + height / 2),
-    zoom: Math.log2((sizeDp * unitsPerDp(0)) / Math.max(width, height)),
+    zoom: Math.log2(unitsPerDp(0) * Math.min(frame.width / width, frame.height / height)),
   };
 }
