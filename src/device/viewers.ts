@@ -11,6 +11,10 @@ export interface ImageViewerProps {
 }
 
 export interface ModelHandle {
+  zoomIn(): void;
+  zoomOut(): void;
+  /** Turns the model an eighth of the way round. */
+  rotate(): void;
   reset(): void;
 }
 

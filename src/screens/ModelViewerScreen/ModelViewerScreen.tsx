@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { HeaderBand } from '../../components/HeaderBand';
+import { Loading } from '../../components/Loading';
+import { Page } from '../../components/Page';
+import { ProgressBar } from '../../components/ProgressBar';
+import { useMediaFile } from '../../hooks/useMediaFile';
+import type { ScreenProps } from '../../navigation/routes';
+import { Curtain } from './Curtain';
+import { ModelStage } from './ModelStage';
+
+export function ModelViewerScreen({ route }: ScreenProps<'ModelViewer'>) {
+  const { title, modelFileId } = route.params;
+  const { t } = useTranslation();
+  const file = useMediaFile({ id: modelFileId, size: 'full', mime: 'model/gltf-binary' });
+  const [attempt, setAttempt] = useState(1);
+
+  return (
+    <Page>
+      <HeaderBand title={title} subtitle={t('modelViewer.subtitle')} />
+      <View style={styles.body}>
+        {file.uri ? (
+          <ModelStage
+            key={attempt}
+            uri={file.uri}
+            label={t('modelViewer.modelOf', { title })}
+            onRetry={() => setAttempt(attempt + 1)}
+          />
+        ) : (
+          <Curtain>
+            {file.error ? (
+              <Loading error={file.error} onRetry={file.retry} />
+            ) : (
+              <ProgressBar label={t('modelViewer.downloading')} fraction={file.progress} />
+            )}
+          </Curtain>
+        )}
+      </View>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+});
