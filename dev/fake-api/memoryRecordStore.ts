@@ -1,8 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { recordSummarySchema, type RecordSummary } from '@lagan/domain/archive/listing';
-import type { ArchiveRecord } from '@lagan/domain/archive/record';
+import { namedIds } from '@lagan/server/archive/links';
 import { changesPin, pageOf, pinOf } from '@lagan/server/archive/pins';
-import type { ListPlace, RecordFilter, RecordStore } from '@lagan/server/archive/RecordStore';
+import type {
+  ListPlace,
+  RecordFilter,
+  RecordStore,
+  StoredRecord,
+  StoredSummary,
+} from '@lagan/server/archive/RecordStore';
+import { toSummary } from '@lagan/server/archive/toSummary';
 
 function fold(text: string): string {
   return text
@@ -18,21 +24,25 @@ function inListOrder(first: ListPlace, second: ListPlace): number {
   return fold(first.title) < fold(second.title) ? -1 : 1;
 }
 
-function toSummary({ lat, lon, ...fields }: ArchiveRecord): RecordSummary {
-  return recordSummarySchema.parse({ ...fields, position: lat === null ? null : { lat, lon } });
-}
-
 export function createMemoryRecordStore(): RecordStore {
-  const records = new Map<string, ArchiveRecord>();
+  const records = new Map<string, StoredRecord>();
   const pageVersions = new Map<number, string>();
 
-  function summaries({ type, country, status }: RecordFilter): RecordSummary[] {
+  function summaries({ type, country, status }: RecordFilter): StoredSummary[] {
     return [...records.values()]
       .filter(record => type === undefined || type.includes(record.type))
       .filter(record => country === undefined || country.includes(record.countryCode))
       .filter(record => status === 'any' || status === record.status)
-      .map(toSummary)
+      .map(record => toSummary(record, record.type === 'wreck' ? record : null))
       .sort(inListOrder);
+  }
+
+  function isPublished(id: string): boolean {
+    return records.get(id)?.status === 'published';
+  }
+
+  async function listByIds(ids: string[]): Promise<StoredSummary[]> {
+    return summaries({ status: 'any' }).filter(summary => ids.includes(summary.id));
   }
 
   function pinsOn(page: number) {
@@ -63,14 +73,15 @@ export function createMemoryRecordStore(): RecordStore {
       return record;
     },
 
-    async update(id, { version, ...content }, updatedAt) {
+    async update(id, { version, content }, updatedAt) {
       const before = records.get(id);
       if (before?.version !== version) {
         return null;
       }
       const after = {
-        ...before,
         ...content,
+        id,
+        createdBy: before.createdBy,
         version: version + 1,
         updatedAt: updatedAt.toISOString(),
       };
@@ -93,8 +104,26 @@ export function createMemoryRecordStore(): RecordStore {
         .slice(0, limit);
     },
 
+    listByIds,
+
+    listNaming(id) {
+      const naming = [...records.values()].filter(record => namedIds(record).includes(id));
+      return listByIds(naming.map(record => record.id));
+    },
+
     async publishedCountryCodes() {
       return [...new Set(summaries({ status: 'published' }).map(summary => summary.countryCode))];
+    },
+
+    async publishedMapFeatures() {
+      const published = [...records.values()].filter(({ id }) => isPublished(id)).sort(inListOrder);
+      return {
+        routes: published.filter(record => record.type === 'route'),
+        trades: published.filter(record => record.type === 'trade'),
+        expeditions: published
+          .filter(record => record.type === 'expedition')
+          .map(record => ({ ...record, wreckIds: record.wreckIds.filter(isPublished) })),
+      };
     },
 
     async listPinPages() {

@@ -1,10 +1,25 @@
+import { randomUUID } from 'node:crypto';
 import { sessionSchema, type Credentials } from '@lagan/domain/accounts';
 import { recordListSchema, type RecordSummary } from '@lagan/domain/archive/listing';
-import { archiveRecordSchema, type ArchiveRecord } from '@lagan/domain/archive/record';
+import {
+  archiveRecordSchema,
+  type ArchiveRecord,
+  type recordContentSchema,
+} from '@lagan/domain/archive/record';
 import type { wreckSchema } from '@lagan/domain/archive/wreck';
+import { mediaFileSchema, type MediaFile } from '@lagan/domain/media';
 import type { z } from 'zod';
 
+export type RecordFacts = z.input<typeof recordContentSchema>;
 export type WreckFacts = Omit<z.input<typeof wreckSchema>, 'type' | 'status'>;
+
+interface Upload {
+  recordId: string;
+  bytes: Uint8Array;
+  caption?: string;
+  /** An image's place in the gallery. Without one it goes last. */
+  position?: number;
+}
 
 /** One account's calls to a running API, for the seed and the browser journeys. */
 export class ApiClient {
@@ -13,13 +28,21 @@ export class ApiClient {
   constructor(private readonly apiUrl: string) {}
 
   async signIn(login: Credentials): Promise<void> {
-    const { token } = sessionSchema.parse(await this.send('POST', 'auth/sign-in', login));
+    const { token } = sessionSchema.parse(await this.postJson('auth/sign-in', login));
     this.authorization = { authorization: `Bearer ${token}` };
   }
 
-  async publishWreck(facts: WreckFacts): Promise<ArchiveRecord> {
-    const wreck = { ...facts, type: 'wreck', status: 'published' };
-    return archiveRecordSchema.parse(await this.send('POST', 'records', wreck));
+  async publish(facts: RecordFacts): Promise<ArchiveRecord> {
+    const content = { ...facts, status: 'published' };
+    return archiveRecordSchema.parse(await this.postJson('records', content));
+  }
+
+  publishWreck(facts: WreckFacts): Promise<ArchiveRecord> {
+    return this.publish({ ...facts, type: 'wreck' });
+  }
+
+  async read(id: string): Promise<ArchiveRecord> {
+    return archiveRecordSchema.parse(await this.send('GET', `records/${id}`));
   }
 
   async search(words: string): Promise<RecordSummary[]> {
@@ -27,12 +50,23 @@ export class ApiClient {
     return recordListSchema.parse(await this.send('GET', `records?${query}`)).items;
   }
 
-  private async send(method: string, route: string, body?: object): Promise<unknown> {
-    const response = await fetch(`${this.apiUrl}/v1/${route}`, {
-      method,
-      headers: { ...this.authorization, ...(body && { 'content-type': 'application/json' }) },
-      body: JSON.stringify(body),
-    });
+  async upload({ recordId, bytes, caption = '', position }: Upload): Promise<MediaFile> {
+    const form = new FormData();
+    form.append('id', randomUUID());
+    form.append('recordId', recordId);
+    form.append('caption', caption);
+    form.append('position', String(position ?? (await this.read(recordId)).images.length));
+    form.append('file', new Blob([new Uint8Array(bytes)]));
+    return mediaFileSchema.parse(await this.send('POST', 'media', form));
+  }
+
+  private postJson(route: string, body: object): Promise<unknown> {
+    return this.send('POST', route, new Blob([JSON.stringify(body)], { type: 'application/json' }));
+  }
+
+  private async send(method: string, route: string, body?: Blob | FormData): Promise<unknown> {
+    const url = `${this.apiUrl}/v1/${route}`;
+    const response = await fetch(url, { method, headers: this.authorization, body });
     if (!response.ok) {
       throw new Error(`${method} ${route} answered ${response.status}: ${await response.text()}`);
     }

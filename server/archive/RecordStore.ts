@@ -1,7 +1,15 @@
 import type { RecordQuery, RecordSummary } from '@lagan/domain/archive/listing';
+import type { MapFeatures } from '@lagan/domain/archive/mapFeatures';
 import type { PinPageList } from '@lagan/domain/archive/pinPages';
-import type { ArchiveRecord, RecordContent, RecordUpdate } from '@lagan/domain/archive/record';
+import type { ArchiveRecord, RecordContent } from '@lagan/domain/archive/record';
 import type { Pin } from './pins';
+
+export type StoredRecord = RecordContent &
+  Pick<ArchiveRecord, 'id' | 'version' | 'createdBy' | 'updatedAt'>;
+
+export type StoredSummary = Omit<RecordSummary, 'thumbnailId' | 'hasModel'>;
+
+export type ContentUpdate = Pick<StoredRecord, 'version'> & { content: RecordContent };
 
 export type RecordFilter = Pick<RecordQuery, 'type' | 'country' | 'status'>;
 
@@ -19,17 +27,22 @@ export interface VersionedPins {
 }
 
 export interface RecordStore {
-  find(id: string): Promise<ArchiveRecord | null>;
-  create(content: RecordContent, authorship: Authorship): Promise<ArchiveRecord>;
+  find(id: string): Promise<StoredRecord | null>;
+  create(content: RecordContent, authorship: Authorship): Promise<StoredRecord>;
   /** Stores nothing and gives null unless the update names the record's newest version. */
-  update(id: string, update: RecordUpdate, updatedAt: Date): Promise<ArchiveRecord | null>;
+  update(id: string, update: ContentUpdate, updatedAt: Date): Promise<StoredRecord | null>;
 
   /** In order of title, without its accents, case and apostrophes, and then of id. */
-  list(filter: RecordFilter, after: ListPlace | null, limit: number): Promise<RecordSummary[]>;
+  list(filter: RecordFilter, after: ListPlace | null, limit: number): Promise<StoredSummary[]>;
   /** Looks in titles, and gives the best match first. */
-  search(filter: RecordFilter, text: string, limit: number): Promise<RecordSummary[]>;
+  search(filter: RecordFilter, text: string, limit: number): Promise<StoredSummary[]>;
+  /** Those of the ids that exist, in the order of `list`. */
+  listByIds(ids: string[]): Promise<StoredSummary[]>;
+  /** The records whose `wreckIds` or `routeIds` hold this id, in the order of `list`. */
+  listNaming(id: string): Promise<StoredSummary[]>;
   publishedCountryCodes(): Promise<string[]>;
 
+  publishedMapFeatures(): Promise<MapFeatures>;
   listPinPages(): Promise<PinPageList['pages']>;
   /** Null for a page that holds no pin. */
   findPinPage(page: number): Promise<VersionedPins | null>;

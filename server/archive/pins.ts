@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { UNDATED, type PinPage } from '@lagan/domain/archive/pinPages';
-import { recordPeriod } from '@lagan/domain/archive/record';
+import { recordPeriod, type RecordContent } from '@lagan/domain/archive/record';
 import type { WreckContent } from '@lagan/domain/archive/wreck';
 import { limits } from '@lagan/domain/limits';
 
@@ -38,7 +38,7 @@ function roundCoordinate(degrees: number): number {
 }
 
 /** Null for a draft, and for a wreck of unknown position. */
-export function pinOf(id: number, wreck: PinSource): Pin | null {
+export function pinOfWreck(id: number, wreck: PinSource): Pin | null {
   if (wreck.status !== 'published' || wreck.lat === null || wreck.lon === null) {
     return null;
   }
@@ -55,7 +55,11 @@ export function pinOf(id: number, wreck: PinSource): Pin | null {
   };
 }
 
-export function changesPin(id: number, before: PinSource, after: PinSource): boolean {
+export function pinOf(id: number, record: RecordContent): Pin | null {
+  return record.type === 'wreck' ? pinOfWreck(id, record) : null;
+}
+
+export function changesPin(id: number, before: RecordContent, after: RecordContent): boolean {
   return !isDeepStrictEqual(pinOf(id, before), pinOf(id, after));
 }
 

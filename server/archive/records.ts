@@ -1,20 +1,17 @@
-import type { RecordList, RecordQuery } from '@lagan/domain/archive/listing';
-import type { ArchiveRecord, RecordUpdate } from '@lagan/domain/archive/record';
+import type { Availability, RecordList, RecordQuery } from '@lagan/domain/archive/listing';
+import type { ArchiveRecord, RecordContent, RecordUpdate } from '@lagan/domain/archive/record';
 import { limits } from '@lagan/domain/limits';
+import type { Backend } from '../Backend';
 import { Refusal } from '../http/Refusal';
+import { applyMediaChanges } from '../media/recordMedia';
 import { readCursor, writeCursor } from './cursor';
-import type { RecordStore } from './RecordStore';
-
-interface Reader {
-  isCurator: boolean;
-}
-
-function notFound(): Refusal {
-  return new Refusal('not_found', 'This record is not in the Archive.');
-}
+import { refuseWrongLinks } from './links';
+import { mayRead, type Reader } from './Reader';
+import type { StoredRecord } from './RecordStore';
+import { showRecord, showSummaries, showSummariesByIds } from './showing';
 
 export async function listRecords(
-  records: RecordStore,
+  backend: Backend,
   { q: searchText, cursor, ...filter }: RecordQuery,
   reader: Reader,
 ): Promise<RecordList> {
@@ -23,44 +20,74 @@ export async function listRecords(
   }
   const after = cursor === undefined ? null : readCursor(cursor);
   if (searchText !== '') {
-    const items = await records.search(filter, searchText, limits.searchResults);
-    return { items, nextCursor: null };
+    const matches = await backend.records.search(filter, searchText, limits.searchResults);
+    return { items: await showSummaries(backend, matches, reader), nextCursor: null };
   }
 
   // One record beyond the page tells whether another page follows.
-  const found = await records.list(filter, after, limits.listPageSize + 1);
-  const items = found.slice(0, limits.listPageSize);
-  const hasMore = found.length > items.length;
-  return { items, nextCursor: hasMore ? writeCursor(items[items.length - 1]) : null };
+  const found = await backend.records.list(filter, after, limits.listPageSize + 1);
+  const page = found.slice(0, limits.listPageSize);
+  return {
+    items: await showSummaries(backend, page, reader),
+    nextCursor: found.length > page.length ? writeCursor(page[page.length - 1]) : null,
+  };
 }
 
-export async function readRecord(
-  records: RecordStore,
-  id: string,
+export async function checkAvailability(
+  backend: Backend,
+  ids: string[],
   reader: Reader,
-): Promise<ArchiveRecord> {
-  const record = await records.find(id);
-  if (record === null || (record.status !== 'published' && !reader.isCurator)) {
-    throw notFound();
+): Promise<Availability> {
+  const summaries = await showSummariesByIds(backend, ids, reader);
+  return { ids: summaries.map(summary => summary.id) };
+}
+
+async function findReadable(backend: Backend, id: string, reader: Reader): Promise<StoredRecord> {
+  const record = await backend.records.find(id);
+  if (record === null || !mayRead(reader, record)) {
+    throw new Refusal('not_found', 'This record is not in the Archive.');
   }
   return record;
 }
 
-export async function editRecord(
-  records: RecordStore,
+export async function readRecord(
+  backend: Backend,
   id: string,
-  update: RecordUpdate,
-  now: Date,
+  reader: Reader,
 ): Promise<ArchiveRecord> {
-  if ((await records.find(id)) === null) {
-    throw notFound();
+  return showRecord(backend, await findReadable(backend, id, reader), reader);
+}
+
+export async function addRecord(
+  backend: Backend,
+  content: RecordContent,
+  curator: Reader,
+): Promise<ArchiveRecord> {
+  await refuseWrongLinks(backend.records, content);
+  const authorship = { createdBy: curator.id, updatedAt: backend.clock.now() };
+  return showRecord(backend, await backend.records.create(content, authorship), curator);
+}
+
+export async function editRecord(
+  backend: Backend,
+  id: string,
+  { version, images, removedMediaIds, ...content }: RecordUpdate,
+  curator: Reader,
+): Promise<ArchiveRecord> {
+  const before = await findReadable(backend, id, curator);
+  if (content.type !== before.type) {
+    const message = "A record's type cannot change. Add a new record instead.";
+    throw new Refusal('invalid', message, { type: message });
   }
-  const saved = await records.update(id, update, now);
+  await refuseWrongLinks(backend.records, content);
+
+  const saved = await backend.records.update(id, { version, content }, backend.clock.now());
   if (saved === null) {
     throw new Refusal(
       'conflict',
       'Another curator changed this record after you opened it, so your edits were not saved.',
     );
   }
-  return saved;
+  await applyMediaChanges(backend, id, { images, removedMediaIds });
+  return showRecord(backend, saved, curator);
 }

@@ -1,5 +1,11 @@
 import { recordIdSchema } from '@lagan/domain/archive/commonFields';
-import { recordListSchema, recordQuerySchema } from '@lagan/domain/archive/listing';
+import {
+  availabilityQuerySchema,
+  availabilitySchema,
+  recordListSchema,
+  recordQuerySchema,
+} from '@lagan/domain/archive/listing';
+import { mapFeaturesSchema } from '@lagan/domain/archive/mapFeatures';
 import { pinPageListSchema, pinPageSchema } from '@lagan/domain/archive/pinPages';
 import {
   archiveRecordSchema,
@@ -11,7 +17,7 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { Backend } from '../Backend';
 import { toColumns } from './pins';
-import { editRecord, listRecords, readRecord } from './records';
+import { addRecord, checkAvailability, editRecord, listRecords, readRecord } from './records';
 import type { VersionedPins } from './RecordStore';
 
 const countries = countriesByName();
@@ -22,17 +28,25 @@ const pageParams = z.object({ page: z.string().regex(/^\d{1,5}$/) });
 // A page can lose its last pin just after a phone saw it listed, and that is no error.
 const emptyPage: VersionedPins = { version: 'empty', pins: [] };
 
-export const archiveRoutes: FastifyPluginAsyncZod<Backend> = async (server, { records, clock }) => {
+export const archiveRoutes: FastifyPluginAsyncZod<Backend> = async (server, backend) => {
+  const { records } = backend;
+
   server.get(
     '/records',
     { schema: { querystring: recordQuerySchema, response: { 200: recordListSchema } } },
-    request => listRecords(records, request.query, request.user),
+    request => listRecords(backend, request.query, request.user),
+  );
+
+  server.get(
+    '/records/available',
+    { schema: { querystring: availabilityQuerySchema, response: { 200: availabilitySchema } } },
+    request => checkAvailability(backend, request.query.ids, request.user),
   );
 
   server.get(
     '/records/:id',
     { schema: { params: recordParams, response: { 200: archiveRecordSchema } } },
-    request => readRecord(records, request.params.id, request.user),
+    request => readRecord(backend, request.params.id, request.user),
   );
 
   server.post(
@@ -42,8 +56,7 @@ export const archiveRoutes: FastifyPluginAsyncZod<Backend> = async (server, { re
       schema: { body: recordContentSchema, response: { 201: archiveRecordSchema } },
     },
     async (request, reply) => {
-      const authorship = { createdBy: request.user.id, updatedAt: clock.now() };
-      const record = await records.create(request.body, authorship);
+      const record = await addRecord(backend, request.body, request.user);
       return reply.code(201).send(record);
     },
   );
@@ -58,7 +71,7 @@ export const archiveRoutes: FastifyPluginAsyncZod<Backend> = async (server, { re
         response: { 200: archiveRecordSchema },
       },
     },
-    request => editRecord(records, request.params.id, request.body, clock.now()),
+    request => editRecord(backend, request.params.id, request.body, request.user),
   );
 
   server.get('/countries', { schema: { response: { 200: countryListSchema } } }, async () => {
@@ -67,6 +80,10 @@ export const archiveRoutes: FastifyPluginAsyncZod<Backend> = async (server, { re
       items: countries.map(country => ({ ...country, hasRecords: codes.has(country.code) })),
     };
   });
+
+  server.get('/map/features', { schema: { response: { 200: mapFeaturesSchema } } }, () =>
+    records.publishedMapFeatures(),
+  );
 
   server.get('/map/pages', { schema: { response: { 200: pinPageListSchema } } }, async () => ({
     pages: await records.listPinPages(),

@@ -1,6 +1,7 @@
 import type { RecordStatus, RecordType } from '@lagan/domain/archive/commonFields';
+import type { ExpeditionRecord, RouteRecord, TradeRecord } from '@lagan/domain/archive/record';
 import type { PositionAccuracy } from '@lagan/domain/archive/wreck';
-import type { Generated, GeneratedAlways } from 'kysely';
+import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 
 interface RecordsTable {
   id: Generated<number>;
@@ -34,6 +35,36 @@ interface WrecksTable {
   reference: string | null;
 }
 
+interface ExpeditionsTable {
+  recordId: number;
+  team: JSONColumnType<ExpeditionRecord['team']>;
+  objectives: string[];
+  technology: string[];
+  chronology: JSONColumnType<ExpeditionRecord['chronology']>;
+  sources: JSONColumnType<ExpeditionRecord['sources']>;
+}
+
+interface TradesTable {
+  recordId: number;
+  narrative: string;
+  cargoes: string[];
+  ports: JSONColumnType<TradeRecord['ports']>;
+  context: string;
+  curiosities: string[];
+}
+
+interface RoutesTable {
+  recordId: number;
+  points: JSONColumnType<RouteRecord['points']>;
+  period: string;
+}
+
+interface LinksTable {
+  recordId: number;
+  namedId: number;
+  position: number;
+}
+
 /** Has a row for each page that holds a pin. */
 interface PinPagesTable {
   page: number;
@@ -43,5 +74,10 @@ interface PinPagesTable {
 export interface ArchiveTables {
   records: RecordsTable;
   wrecks: WrecksTable;
+  expeditions: ExpeditionsTable;
+  expeditionWrecks: LinksTable;
+  trades: TradesTable;
+  tradeRoutes: LinksTable;
+  routes: RoutesTable;
   pinPages: PinPagesTable;
 }

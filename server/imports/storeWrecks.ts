@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { renewPinPages } from '../archive/postgres/pinPages';
-import { insertRecords } from '../archive/postgres/recordRows';
+import { insertWrecks } from '../archive/postgres/recordRows';
 import type { Authorship } from '../archive/RecordStore';
 import type { Database } from '../db/Database';
 import type { ImportedWreck } from './readWreck';
@@ -19,7 +19,7 @@ export function storeWrecks(
     const pinIds: number[] = [];
     for (let start = 0; start < wrecks.length; start += BATCH_SIZE) {
       const batch = wrecks.slice(start, start + BATCH_SIZE);
-      const inserted = await insertRecords(transaction, batch, authorship);
+      const inserted = await insertWrecks(transaction, batch, authorship);
       pinIds.push(...inserted.pinIds);
       onProgress(start + batch.length);
     }

@@ -1,8 +1,8 @@
-import type { RecordSummary } from '@lagan/domain/archive/listing';
-import { sql, type InferResult } from 'kysely';
+import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../db/Database';
-import type { ListPlace, RecordFilter } from '../RecordStore';
+import type { ListPlace, RecordFilter, StoredSummary } from '../RecordStore';
+import { toSummary } from '../toSummary';
 
 export function selectSummaries(database: Database, { type, country, status }: RecordFilter) {
   // A join would read the wreck of every match. A subquery runs only for those within the limit.
@@ -30,18 +30,20 @@ export function selectSummaries(database: Database, { type, country, status }: R
 
 export type SummaryQuery = ReturnType<typeof selectSummaries>;
 
-const notAWreck = { lostYear: null, lat: null, lon: null, positionAccuracy: null };
-
-function toSummary({ id, wreck, ...common }: InferResult<SummaryQuery>[number]): RecordSummary {
-  const { lostYear, lat, lon, positionAccuracy } = wreck ?? notAWreck;
-  const position = lat === null || lon === null ? null : { lat, lon };
-  return { ...common, id: String(id), lostYear, position, positionAccuracy };
+/** Title and id settle whatever order the query leaves open. */
+async function allSummaries(query: SummaryQuery): Promise<StoredSummary[]> {
+  const rows = await query.orderBy('foldedTitle').orderBy('id').execute();
+  return rows.map(row => toSummary({ ...row, id: String(row.id) }, row.wreck));
 }
 
-/** Title and id settle whatever order the query leaves open. */
-export async function firstSummaries(query: SummaryQuery, limit: number): Promise<RecordSummary[]> {
-  const rows = await query.orderBy('foldedTitle').orderBy('id').limit(limit).execute();
-  return rows.map(toSummary);
+export function firstSummaries(query: SummaryQuery, limit: number): Promise<StoredSummary[]> {
+  return allSummaries(query.limit(limit));
+}
+
+export function listByIds(database: Database, ids: number[]): Promise<StoredSummary[]> {
+  return allSummaries(
+    selectSummaries(database, { status: 'any' }).where(sql<boolean>`id = any(${ids})`),
+  );
 }
 
 export function listSummaries(
@@ -49,7 +51,7 @@ export function listSummaries(
   filter: RecordFilter,
   after: ListPlace | null,
   limit: number,
-): Promise<RecordSummary[]> {
+): Promise<StoredSummary[]> {
   let query = selectSummaries(database, filter);
   if (after !== null) {
     query = query.where(

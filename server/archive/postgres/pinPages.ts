@@ -1,6 +1,6 @@
 import { limits } from '@lagan/domain/limits';
 import type { Database } from '../../db/Database';
-import { pageOf, pinFields, pinOf } from '../pins';
+import { pageOf, pinFields, pinOfWreck } from '../pins';
 import type { VersionedPins } from '../RecordStore';
 
 function selectPinnedWrecks(database: Database, page: number) {
@@ -36,7 +36,7 @@ export function findPinPage(database: Database, page: number): Promise<Versioned
         return null;
       }
       const wrecks = await selectPinnedWrecks(snapshot, page).orderBy('id').execute();
-      const pins = wrecks.map(wreck => pinOf(wreck.id, wreck)).filter(pin => pin !== null);
+      const pins = wrecks.map(wreck => pinOfWreck(wreck.id, wreck)).filter(pin => pin !== null);
       return { version: listed.version, pins };
     });
 }

@@ -1,37 +1,39 @@
-import {
-  archiveRecordSchema,
-  type ArchiveRecord,
-  type RecordContent,
-  type RecordUpdate,
-} from '@lagan/domain/archive/record';
+import { recordContentSchema, type RecordContent } from '@lagan/domain/archive/record';
+import type { WreckContent } from '@lagan/domain/archive/wreck';
 import { sql } from 'kysely';
 import type { Database } from '../../db/Database';
 import { changesPin, pinOf } from '../pins';
-import type { Authorship } from '../RecordStore';
+import type { Authorship, ContentUpdate, StoredRecord } from '../RecordStore';
+import { findDetails, saveDetails, splitByTable } from './details';
 import { renewPinPages } from './pinPages';
 
-type NewRecord = RecordContent & { reference?: string | null };
+type NewWreck = WreckContent & { reference: string | null };
 
-function splitByTable(content: NewRecord) {
-  const { type, title, countryCode, yearFrom, yearTo, summary, status, ...wreck } = content;
-  return { common: { type, title, countryCode, yearFrom, yearTo, summary, status }, wreck };
-}
-
-export async function findRecord(database: Database, id: number): Promise<ArchiveRecord | null> {
-  const row = await database
+async function readRecord(transaction: Database, id: number): Promise<StoredRecord | null> {
+  const row = await transaction
     .selectFrom('records')
-    .innerJoin('wrecks', 'recordId', 'id')
     .selectAll()
     .where('id', '=', id)
     .executeTakeFirst();
   if (row === undefined) {
     return null;
   }
-  return archiveRecordSchema.parse({
-    ...row,
+  const details = await findDetails(transaction, id, row.type);
+  return {
+    ...recordContentSchema.parse({ ...row, ...details }),
     id: String(id),
+    version: row.version,
+    createdBy: row.createdBy,
     updatedAt: row.updatedAt.toISOString(),
-  });
+  };
+}
+
+/** Reads one snapshot, so that a save in between cannot mix two versions. */
+export function findRecord(database: Database, id: number): Promise<StoredRecord | null> {
+  return database
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute(snapshot => readRecord(snapshot, id));
 }
 
 // RETURNING promises no order, so a batch takes its ids first to pair its rows in both tables.
@@ -43,35 +45,42 @@ async function takeIds(transaction: Database, count: number): Promise<number[]> 
 }
 
 /** The caller ends its transaction by renewing the pages of `pinIds`. */
-export async function insertRecords(
+export async function insertWrecks(
   transaction: Database,
-  contents: NewRecord[],
+  wrecks: NewWreck[],
   authorship: Authorship,
-): Promise<{ ids: number[]; pinIds: number[] }> {
-  const ids = await takeIds(transaction, contents.length);
-  const rows = contents.map(splitByTable);
+): Promise<{ pinIds: number[] }> {
+  const ids = await takeIds(transaction, wrecks.length);
+  const rows = wrecks.map(splitByTable);
   await transaction
     .insertInto('records')
     .values(rows.map(({ common }, index) => ({ id: ids[index], ...common, ...authorship })))
     .execute();
   await transaction
     .insertInto('wrecks')
-    .values(rows.map(({ wreck }, index) => ({ recordId: ids[index], ...wreck })))
+    .values(rows.map(({ details }, index) => ({ recordId: ids[index], ...details })))
     .execute();
-  return { ids, pinIds: ids.filter((id, index) => pinOf(id, contents[index]) !== null) };
+  return { pinIds: ids.filter((id, index) => pinOf(id, wrecks[index]) !== null) };
 }
 
 export function createRecord(
   database: Database,
   content: RecordContent,
   authorship: Authorship,
-): Promise<ArchiveRecord> {
+): Promise<StoredRecord> {
   return database.transaction().execute(async transaction => {
-    const { ids, pinIds } = await insertRecords(transaction, [content], authorship);
-    await renewPinPages(transaction, pinIds);
+    const { id } = await transaction
+      .insertInto('records')
+      .values({ ...splitByTable(content).common, ...authorship })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    await saveDetails(transaction, id, content);
+    if (pinOf(id, content) !== null) {
+      await renewPinPages(transaction, [id]);
+    }
     return {
       ...content,
-      id: String(ids[0]),
+      id: String(id),
       version: 1,
       createdBy: authorship.createdBy,
       updatedAt: authorship.updatedAt.toISOString(),
@@ -82,9 +91,9 @@ export function createRecord(
 export function updateRecord(
   database: Database,
   id: number,
-  { version, ...content }: RecordUpdate,
+  { version, content }: ContentUpdate,
   updatedAt: Date,
-): Promise<ArchiveRecord | null> {
+): Promise<StoredRecord | null> {
   return database.transaction().execute(async transaction => {
     await transaction
       .selectFrom('records')
@@ -92,21 +101,20 @@ export function updateRecord(
       .where('id', '=', id)
       .forNoKeyUpdate()
       .execute();
-    const before = await findRecord(transaction, id);
+    const before = await readRecord(transaction, id);
     if (before?.version !== version) {
       return null;
     }
 
-    const { common, wreck } = splitByTable(content);
     await transaction
       .updateTable('records')
-      .set({ ...common, version: version + 1, updatedAt })
+      .set({ ...splitByTable(content).common, version: version + 1, updatedAt })
       .where('id', '=', id)
       .execute();
-    await transaction.updateTable('wrecks').set(wreck).where('recordId', '=', id).execute();
+    await saveDetails(transaction, id, content);
     if (changesPin(id, before, content)) {
       await renewPinPages(transaction, [id]);
     }
-    return findRecord(transaction, id);
+    return readRecord(transaction, id);
   });
 }

@@ -1,7 +1,6 @@
-import type { RecordSummary } from '@lagan/domain/archive/listing';
 import { sql } from 'kysely';
 import type { Database } from '../../db/Database';
-import type { RecordFilter } from '../RecordStore';
+import type { RecordFilter, StoredSummary } from '../RecordStore';
 import { firstSummaries, selectSummaries, type SummaryQuery } from './listing';
 
 // Low enough for two swapped letters: "atocah" finds "Atocha".
@@ -46,7 +45,7 @@ export function searchSummaries(
   filter: RecordFilter,
   text: string,
   limit: number,
-): Promise<RecordSummary[]> {
+): Promise<StoredSummary[]> {
   return database.transaction().execute(async transaction => {
     const folded = await fold(transaction, text);
     const matches = kindsOfMatch(selectSummaries(transaction, filter), folded);

@@ -61,6 +61,54 @@ const wrecks = sql`
   );
 `;
 
+const expeditions = sql`
+  create table expeditions (
+    record_id integer primary key references records on delete cascade,
+    team jsonb not null,
+    objectives text[] not null,
+    technology text[] not null,
+    chronology jsonb not null,
+    sources jsonb not null
+  );
+
+  create table expedition_wrecks (
+    record_id integer not null references expeditions on delete cascade,
+    named_id integer not null references wrecks on delete cascade,
+    position integer not null,
+    primary key (record_id, named_id)
+  );
+
+  create index expedition_wrecks_by_wreck on expedition_wrecks (named_id);
+`;
+
+const routes = sql`
+  create table routes (
+    record_id integer primary key references records on delete cascade,
+    points jsonb not null check (jsonb_array_length(points) >= 2),
+    period text not null
+  );
+`;
+
+const trades = sql`
+  create table trades (
+    record_id integer primary key references records on delete cascade,
+    narrative text not null,
+    cargoes text[] not null,
+    ports jsonb not null,
+    context text not null,
+    curiosities text[] not null
+  );
+
+  create table trade_routes (
+    record_id integer not null references trades on delete cascade,
+    named_id integer not null references routes on delete cascade,
+    position integer not null,
+    primary key (record_id, named_id)
+  );
+
+  create index trade_routes_by_route on trade_routes (named_id);
+`;
+
 const pinPages = sql`
   create table pin_pages (
     page integer primary key,
@@ -69,7 +117,7 @@ const pinPages = sql`
 `;
 
 export async function up(database: Kysely<unknown>): Promise<void> {
-  for (const statements of [textFolding, records, wrecks, pinPages]) {
+  for (const statements of [textFolding, records, wrecks, expeditions, routes, trades, pinPages]) {
     await statements.execute(database);
   }
 }
