@@ -6,7 +6,7 @@ const globals = require('globals');
 const typescript = require('typescript-eslint');
 
 const tests = ['**/__tests__/**', 'e2e/**'];
-const phoneCode = ['App.tsx', 'index.js', 'src/**', 'domain/**'];
+const phoneCode = ['App.tsx', 'index.js', 'src/**', 'domain/**', 'model-viewer/*.ts'];
 
 /** Matches a relative import that passes through one of these folders. */
 function folders(...names) {
@@ -93,7 +93,7 @@ const missingProperties = [
 ];
 
 module.exports = defineConfig(
-  globalIgnores(['.data', 'android', 'coverage', 'dist', 'ios', 'test-results', 'vendor']),
+  globalIgnores(['.data', 'android', 'coverage', '**/dist', 'ios', 'test-results', 'vendor']),
   js.configs.recommended,
   {
     files: ['**/*.{ts,tsx,mts}'],
@@ -118,6 +118,11 @@ module.exports = defineConfig(
     files: ['*.config.js', '.prettierrc.js'],
     languageOptions: { sourceType: 'commonjs', globals: globals.node },
   },
+  { files: ['model-viewer/assemble.mjs'], languageOptions: { globals: globals.node } },
+  {
+    files: ['model-viewer/page/*.js'],
+    languageOptions: { sourceType: 'script', globals: globals.browser },
+  },
   { files: ['index.js'], languageOptions: { parser: typescript.parser } },
   {
     files: ['**/__tests__/**'],
@@ -134,7 +139,7 @@ module.exports = defineConfig(
   banImports(['src/**'], [...aboveTheAdapters, noScreens]),
   banImports(['App.tsx', 'src/navigation/**', 'src/screens/**'], aboveTheAdapters),
   banImports(['src/services/**'], [...aboveTheAdapters, noInterface, noReact]),
-  banImports(['src/native/**'], [...onThePhone, noInterface]),
+  banImports(['src/native/**', 'model-viewer/*.ts'], [...onThePhone, noInterface]),
   banImports(['index.js'], [...onThePhone, noPhoneLibraries]),
   banImports(['domain/**'], [...onThePhone, noApp, noReact]),
   banImports(['server/**'], [noDevCode, noApp, noReact]),

@@ -1,3 +1,5 @@
+import { execFileSync } from 'node:child_process';
+import path from 'node:path';
 import { transformAsync } from '@babel/core';
 import { defineConfig, type Plugin } from 'vite';
 
@@ -27,8 +29,18 @@ const worklets: Plugin = {
   },
 };
 
+/** Serves the same 3D page that the phone builds bundle. */
+const modelViewerPage: Plugin = {
+  name: 'model-viewer-page',
+  config() {
+    const publicDir = path.resolve('model-viewer/dist');
+    execFileSync(process.execPath, ['model-viewer/assemble.mjs', publicDir]);
+    return { publicDir };
+  },
+};
+
 export default defineConfig(({ mode }) => ({
-  plugins: [worklets],
+  plugins: [worklets, modelViewerPage],
   define: { __DEV__: mode === 'development', global: 'globalThis' },
   resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
   optimizeDeps: { rolldownOptions: { resolve: { extensions }, plugins: [worklets] } },
