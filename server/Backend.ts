@@ -3,6 +3,8 @@ import type { PasswordHasher } from './accounts/passwordHasher';
 import type { RecordStore } from './archive/RecordStore';
 import type { Clock } from './clock';
 import type { Mailer } from './mail/Mailer';
+import type { FileStore } from './media/FileStore';
+import type { MediaStore } from './media/MediaStore';
 import type { CounterStore } from './throttle/CounterStore';
 
 /** All that the routes and rules need from the outside world. */
@@ -10,6 +12,8 @@ export interface Backend {
   accounts: AccountStore;
   counters: CounterStore;
   records: RecordStore;
+  media: MediaStore;
+  files: FileStore;
   passwords: PasswordHasher;
   mailer: Mailer;
   clock: Clock;

@@ -4,6 +4,8 @@ import { systemClock } from './clock';
 import { openDatabase } from './db/openDatabase';
 import { deleteExpired } from './deleteExpired';
 import { createSmtpMailer } from './mail/smtpMailer';
+import { createDiskFileStore } from './media/diskFileStore';
+import { sweepMedia } from './media/sweep';
 import { createPostgresBackend } from './postgresBackend';
 import { reportFailure } from './reportFailure';
 import { readServerSettings } from './settings';
@@ -15,6 +17,7 @@ async function serve() {
   const settings = readServerSettings(process.env);
   const database = await openDatabase(settings.DATABASE_URL);
   const backend = createPostgresBackend(database, {
+    files: createDiskFileStore(settings.MEDIA_DIR),
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     clock: systemClock,
     publicUrl: settings.PUBLIC_URL,
@@ -38,7 +41,10 @@ async function serve() {
     throw error;
   }
 
-  const cleanUp = () => server.background.run(() => deleteExpired(backend));
+  function cleanUp() {
+    server.background.run(() => deleteExpired(backend));
+    server.background.run(() => sweepMedia(backend));
+  }
   cleanUp();
   setInterval(cleanUp, cleanUpEveryMs).unref();
 

@@ -4,17 +4,19 @@ import { createPostgresRecordStore } from './archive/postgresRecordStore';
 import type { Backend } from './Backend';
 import { isAnswering } from './db/connect';
 import type { Database } from './db/Database';
+import { createPostgresMediaStore } from './media/postgresMediaStore';
 import { createPostgresCounterStore } from './throttle/postgresCounterStore';
 
 export function createPostgresBackend(
   database: Database,
-  surroundings: Pick<Backend, 'mailer' | 'clock' | 'publicUrl'>,
+  surroundings: Pick<Backend, 'files' | 'mailer' | 'clock' | 'publicUrl'>,
 ): Backend {
   return {
     ...surroundings,
     accounts: createPostgresAccountStore(database),
     counters: createPostgresCounterStore(database),
     records: createPostgresRecordStore(database),
+    media: createPostgresMediaStore(database),
     passwords: createPasswordHasher(),
     checkHealth: () => isAnswering(database),
   };

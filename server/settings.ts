@@ -24,6 +24,7 @@ const serverSettings = databaseSettings.extend({
       error: 'must be the address at which users reach this server, such as https://example.org',
     })
     .transform(url => url.replace(/\/+$/, '')),
+  MEDIA_DIR: z.string('must be the folder that holds uploads, such as /var/lib/lagan/media'),
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number('must be a number from 1 to 65535').int().min(1).max(65_535).default(3000),
   TRUST_PROXY: z

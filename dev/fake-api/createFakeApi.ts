@@ -6,6 +6,8 @@ import { createFakeNetwork, type FakeNetwork } from './fakeNetwork';
 import { createFakeSurroundings, type FakeClock } from './fakeSurroundings';
 import { createMemoryAccountStore } from './memoryAccountStore';
 import { createMemoryCounterStore } from './memoryCounterStore';
+import { createMemoryFileStore } from './memoryFileStore';
+import { createMemoryMediaStore } from './memoryMediaStore';
 import { createMemoryRecordStore } from './memoryRecordStore';
 
 /** An API in this process, on any backend, whose sent mail can be read. */
@@ -28,6 +30,8 @@ export async function createFakeApi(): Promise<FakeApi> {
     accounts: createMemoryAccountStore(),
     counters: createMemoryCounterStore(),
     records: createMemoryRecordStore(),
+    media: createMemoryMediaStore(),
+    files: createMemoryFileStore(surroundings.clock),
     checkHealth: async () => true,
   };
   const server = buildServer(backend);

@@ -40,6 +40,7 @@ export function apiService(ports: Ports, { host, databaseUrl, dataFolder }: ApiO
       SMTP_URL: `smtp://${LOOPBACK}:${ports.smtp}`,
       MAIL_FROM: 'Lagan <no-reply@lagan.test>',
       PUBLIC_URL: localUrl(ports.api),
+      MEDIA_DIR: path.join(dataFolder, 'media'),
       HOST: host,
       PORT: ports.api,
     },

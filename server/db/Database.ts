@@ -1,7 +1,8 @@
 import type { Kysely } from 'kysely';
 import type { AccountTables } from '../accounts/tables';
 import type { ArchiveTables } from '../archive/tables';
+import type { MediaTables } from '../media/tables';
 import type { ThrottleTables } from '../throttle/tables';
 
-export type Tables = AccountTables & ArchiveTables & ThrottleTables;
+export type Tables = AccountTables & ArchiveTables & MediaTables & ThrottleTables;
 export type Database = Kysely<Tables>;

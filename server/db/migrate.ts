@@ -2,10 +2,12 @@ import { Migrator, type Migration } from 'kysely';
 import type { Database } from './Database';
 import * as accounts from './migrations/001-accounts';
 import * as archive from './migrations/002-archive';
+import * as media from './migrations/003-media';
 
 const migrations: Record<string, Migration> = {
   '001-accounts': accounts,
   '002-archive': archive,
+  '003-media': media,
 };
 
 /** Kysely holds a lock meanwhile, so several servers may start at once. */

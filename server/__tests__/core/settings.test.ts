@@ -5,10 +5,13 @@ const environment = {
   SMTP_URL: 'smtp://localhost:1025',
   MAIL_FROM: 'Lagan <lagan@example.org>',
   PUBLIC_URL: 'https://example.org/lagan/',
+  MEDIA_DIR: '/var/lib/lagan/media',
 };
 
 test('every missing setting is named at once', () => {
-  expect(() => readServerSettings({})).toThrow(/DATABASE_URL.*SMTP_URL.*MAIL_FROM.*PUBLIC_URL/s);
+  expect(() => readServerSettings({})).toThrow(
+    /DATABASE_URL.*SMTP_URL.*MAIL_FROM.*PUBLIC_URL.*MEDIA_DIR/s,
+  );
 });
 
 test.each([

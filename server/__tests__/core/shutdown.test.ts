@@ -35,6 +35,7 @@ beforeEach(async () => {
       SMTP_URL: 'smtp://unused.invalid',
       MAIL_FROM: 'lagan@example.org',
       PUBLIC_URL: url,
+      MEDIA_DIR: 'unused',
       HOST: '127.0.0.1',
       PORT: String(port),
     },

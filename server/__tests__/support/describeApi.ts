@@ -1,3 +1,6 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { sql } from 'kysely';
 import { createThrowawayDatabase, type ThrowawayDatabase } from '../../../dev/database';
 import { createFakeApi, type LocalApi } from '../../../dev/fake-api/createFakeApi';
@@ -6,6 +9,7 @@ import { buildServer } from '../../buildServer';
 import type { Database } from '../../db/Database';
 import { openDatabase } from '../../db/openDatabase';
 import type { Mail } from '../../mail/Mailer';
+import { createDiskFileStore } from '../../media/diskFileStore';
 import { createPostgresBackend } from '../../postgresBackend';
 
 export interface TestApi extends LocalApi {
@@ -15,6 +19,7 @@ export interface TestApi extends LocalApi {
 export interface PostgresApi extends TestApi {
   database: Database;
   databaseUrl: string;
+  mediaFolder: string;
 }
 
 async function emptyTables(database: Database) {
@@ -39,13 +44,18 @@ export function describePostgresApi(name: string, suite: (getApi: () => Postgres
       await emptyTables(database);
       const mails: Mail[] = [];
       const { passwords, ...surroundings } = createFakeSurroundings(mails);
-      const backend = { ...createPostgresBackend(database, surroundings), passwords };
+      const mediaFolder = await mkdtemp(join(tmpdir(), 'lagan-media-'));
+      const files = createDiskFileStore(mediaFolder);
+      const backend = { ...createPostgresBackend(database, { ...surroundings, files }), passwords };
       const server = buildServer(backend);
       const { clock } = surroundings;
-      api = { server, backend, mails, clock, database, databaseUrl: throwaway.url };
+      api = { server, backend, mails, clock, database, databaseUrl: throwaway.url, mediaFolder };
     });
 
-    afterEach(() => api.server.close());
+    afterEach(async () => {
+      await api.server.close();
+      await rm(api.mediaFolder, { recursive: true });
+    });
 
     afterAll(async () => {
       await database?.destroy();

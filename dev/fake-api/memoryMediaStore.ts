@@ -1,0 +1,86 @@
+import { limits } from '@lagan/domain/limits';
+import type { MediaStore, StoredMedia } from '@lagan/server/media/MediaStore';
+
+type Row = StoredMedia & { position: number };
+
+export function createMemoryMediaStore(): MediaStore {
+  const rows = new Map<string, Row>();
+  const usedIds = new Set<string>();
+  const removedKeys = new Set<string>();
+  const strays = new Map<string, Date>();
+
+  function rowsOf(recordId: string) {
+    return [...rows.values()].filter(row => row.recordId === recordId);
+  }
+
+  function remove({ id, storageKey }: Row) {
+    rows.delete(id);
+    removedKeys.add(storageKey);
+  }
+
+  function makeRoom(images: Row[], wanted?: number) {
+    const taken = images.map(image => image.position);
+    const position = wanted ?? Math.max(-1, ...taken) + 1;
+    if (taken.includes(position)) {
+      for (const later of images.filter(image => image.position >= position)) {
+        later.position += 1;
+      }
+    }
+    return position;
+  }
+
+  return {
+    find: async id => rows.get(id) ?? null,
+
+    async listForRecords(recordIds) {
+      return [...rows.values()]
+        .filter(row => recordIds.includes(row.recordId))
+        .sort((first, second) => first.position - second.position);
+    },
+
+    async add(media, wantedPosition) {
+      if (usedIds.has(media.id)) {
+        return 'id-taken';
+      }
+      const ofSameKind = rowsOf(media.recordId).filter(row => row.kind === media.kind);
+      if (ofSameKind.length >= limits.imagesPerRecord) {
+        return 'gallery-full';
+      }
+      if (media.kind === 'model') {
+        ofSameKind.forEach(remove);
+      }
+      const position = media.kind === 'image' ? makeRoom(ofSameKind, wantedPosition) : 0;
+      rows.set(media.id, { ...media, position });
+      usedIds.add(media.id);
+      return 'added';
+    },
+
+    async applyChanges(recordId, { images, removedMediaIds }) {
+      rowsOf(recordId)
+        .filter(row => removedMediaIds.includes(row.id))
+        .forEach(remove);
+      images.forEach(({ id, caption }, position) => {
+        const row = rows.get(id);
+        if (row?.recordId === recordId) {
+          rows.set(id, { ...row, caption, position });
+        }
+      });
+    },
+
+    listRemovedKeys: async () => [...removedKeys],
+
+    async noteStrays(storageKeys, now) {
+      const keysInUse = new Set([...rows.values()].map(row => row.storageKey));
+      const found = storageKeys
+        .filter(storageKey => !keysInUse.has(storageKey))
+        .map(storageKey => ({ storageKey, noticedAt: strays.get(storageKey) ?? now }));
+      found.forEach(({ storageKey, noticedAt }) => strays.set(storageKey, noticedAt));
+      return found;
+    },
+
+    async noteFilesDeleted(storageKey) {
+      removedKeys.delete(storageKey);
+      strays.delete(storageKey);
+    },
+  };
+}

@@ -1,0 +1,35 @@
+import { sql } from 'kysely';
+import type { Database } from '../../db/Database';
+
+export async function listRemovedKeys(database: Database): Promise<string[]> {
+  const rows = await database
+    .selectFrom('removedMedia')
+    .select('storageKey')
+    .where('storageKey', 'is not', null)
+    .$narrowType<{ storageKey: string }>()
+    .execute();
+  return rows.map(row => row.storageKey);
+}
+
+export async function noteStrays(database: Database, storageKeys: string[], now: Date) {
+  // Servers that sweep at once insert in the same order, so they cannot deadlock.
+  const { rows } = await sql<{ storageKey: string; noticedAt: Date }>`
+    insert into stray_files (storage_key, noticed_at)
+    select found.key, ${now}::timestamptz
+    from unnest(${storageKeys}::text[]) as found (key)
+    where not exists (select from media where storage_key = found.key)
+    order by found.key
+    on conflict (storage_key) do update set noticed_at = stray_files.noticed_at
+    returning storage_key, noticed_at
+  `.execute(database);
+  return rows;
+}
+
+export async function noteFilesDeleted(database: Database, storageKey: string): Promise<void> {
+  await database.deleteFrom('strayFiles').where('storageKey', '=', storageKey).execute();
+  await database
+    .updateTable('removedMedia')
+    .set({ storageKey: null })
+    .where('storageKey', '=', storageKey)
+    .execute();
+}
