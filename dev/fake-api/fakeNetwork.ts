@@ -5,8 +5,17 @@ import type { Http, HttpRequest, HttpResponse } from '../../src/device/Http';
 /** With 'lost-reply' the server does the work, and its answer never arrives. */
 type Failure = number | 'unreachable' | 'lost-reply' | null;
 
+interface BytesRequest extends Omit<HttpRequest, 'body'> {
+  body?: string | Buffer;
+}
+
+export interface FakeHttp extends Http {
+  /** Carries uploads and downloads, under the same switches as `send`. */
+  sendBytes(request: BytesRequest): Promise<{ status: number; body: Buffer }>;
+}
+
 export interface FakeNetwork {
-  http: Http;
+  http: FakeHttp;
   /** Fails every request from now on, until it is given null. */
   failWith(failure: Failure): void;
   delayBy(milliseconds: number): void;
@@ -29,20 +38,20 @@ function throwIfAborted(signal: HttpRequest['signal']) {
   }
 }
 
-function failedResponse(status: number): HttpResponse {
+function failedResponse(status: number) {
   // The last match makes a 401 'signed_out' rather than 'wrong_credentials'.
   const match = Object.entries(errorStatuses).findLast(([, each]) => each === status);
   const error: ErrorBody = {
     code: match?.[0] ?? 'server_error',
     message: `The server answered ${status}.`,
   };
-  return { status, body: JSON.stringify(error) };
+  return { status, body: Buffer.from(JSON.stringify(error)) };
 }
 
 export function createFakeNetwork(server: FastifyInstance): FakeNetwork {
   const switches: { failure: Failure; delayMs: number } = { failure: null, delayMs: 0 };
 
-  async function send({ method, path, headers, body, signal }: HttpRequest) {
+  async function sendBytes({ method, path, headers, body, signal }: BytesRequest) {
     const { failure, delayMs } = switches;
     if (delayMs > 0 && !signal.aborted) {
       await waitUnlessAborted(delayMs, signal);
@@ -60,11 +69,16 @@ export function createFakeNetwork(server: FastifyInstance): FakeNetwork {
     if (failure === 'lost-reply') {
       throw new TypeError('Network request failed');
     }
-    return { status: response.statusCode, body: response.body };
+    return { status: response.statusCode, body: response.rawPayload };
+  }
+
+  async function send(request: HttpRequest): Promise<HttpResponse> {
+    const { status, body } = await sendBytes(request);
+    return { status, body: body.toString() };
   }
 
   return {
-    http: { send },
+    http: { send, sendBytes },
     failWith(failure) {
       switches.failure = failure;
     },

@@ -1,23 +1,35 @@
 import { posix } from 'node:path';
-import type { Files } from '../../src/device/Files';
+import type { FileStore } from '../../src/device/Files';
 
-export interface MemoryFiles extends Files {
+export interface MemoryFiles extends FileStore {
   contents: Map<string, Buffer>;
+  /** What the pickers gave and the app has not adopted, by address. */
+  temporary: Map<string, Buffer>;
+  read(path: string): Buffer;
+}
+
+function readFrom(place: Map<string, Buffer>, path: string): Buffer {
+  const bytes = place.get(path);
+  if (!bytes) {
+    throw new Error(`ENOENT: no such file, ${path}`);
+  }
+  return bytes;
 }
 
 export function createMemoryFiles(): MemoryFiles {
   const contents = new Map<string, Buffer>();
+  const temporary = new Map<string, Buffer>();
+  const read = (path: string) => readFrom(contents, path);
 
-  function read(path: string): Buffer {
-    const bytes = contents.get(path);
-    if (!bytes) {
-      throw new Error(`ENOENT: no such file, ${path}`);
-    }
-    return bytes;
+  function moveIn(place: Map<string, Buffer>, from: string, to: string) {
+    contents.set(to, readFrom(place, from));
+    place.delete(from);
   }
 
   return {
     contents,
+    temporary,
+    read,
     readText: async path => read(path).toString(),
     async writeText(path, text) {
       contents.set(path, Buffer.from(text));
@@ -30,5 +42,10 @@ export function createMemoryFiles(): MemoryFiles {
       [...contents.keys()]
         .filter(path => path === removed || path.startsWith(`${removed}/`))
         .forEach(path => contents.delete(path)),
+    move: async (from, to) => moveIn(contents, from, to),
+    adopt: async (pickedUri, to) => moveIn(temporary, pickedUri, to),
+    readStart: async (path, byteCount) => read(path).subarray(0, byteCount),
+    sizeOf: async path => read(path).length,
+    uriOf: async path => `file:///${path}`,
   };
 }

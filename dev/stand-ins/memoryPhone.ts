@@ -1,22 +1,29 @@
 import { EventEmitter } from 'node:events';
 import type { Device } from '../../src/device/Device';
-import type { Http } from '../../src/device/Http';
+import type { FakeHttp } from '../fake-api/fakeNetwork';
 import { MemoryConfirmDialog } from './MemoryConfirmDialog';
 import { createMemoryFiles } from './memoryFiles';
+import { MemoryImageViewer } from './MemoryImageViewer';
 import { MemoryMapView } from './MemoryMapView';
+import { MemoryModelView } from './MemoryModelView';
 import { createMemoryPermissions } from './memoryPermissions';
+import { createMemoryPickers } from './memoryPickers';
 import { createMemoryKeychain, createMemoryStorage } from './memoryStorage';
+import { createMemoryTransfers } from './memoryTransfers';
 
 export const PHONE_POSITION = { lat: 36.53, lon: -6.3 };
 
 export type MemoryPhone = ReturnType<typeof createMemoryPhone>;
 
+const failOffline = () => Promise.reject(new TypeError('Network request failed'));
+
 /** A device for tests, and the things that its owner and the world can do to it. */
-export function createMemoryPhone(network: Http) {
+export function createMemoryPhone(network: FakeHttp) {
   const events = new EventEmitter().setMaxListeners(0);
   const storage = createMemoryStorage();
   const files = createMemoryFiles();
   const permissions = createMemoryPermissions();
+  const { pickers, offerFiles, refusePhotos } = createMemoryPickers(files);
   let isOnline = true;
 
   function listen(event: 'connectivity' | 'return', listener: (isOnline: boolean) => void) {
@@ -29,10 +36,10 @@ export function createMemoryPhone(network: Http) {
     files,
     permissions,
     keychain: createMemoryKeychain(),
-    http: {
-      send: request =>
-        isOnline ? network.send(request) : Promise.reject(new TypeError('Network request failed')),
-    },
+    http: { send: request => (isOnline ? network.send(request) : failOffline()) },
+    transfers: createMemoryTransfers(files, request =>
+      isOnline ? network.sendBytes(request) : failOffline(),
+    ),
     connectivity: {
       subscribe(listener) {
         listener(isOnline);
@@ -41,6 +48,9 @@ export function createMemoryPhone(network: Http) {
     },
     lifecycle: { onReturn: listener => listen('return', listener) },
     locator: { currentPosition: async () => PHONE_POSITION },
+    pickers,
+    ImageViewer: MemoryImageViewer,
+    ModelView: MemoryModelView,
     ConfirmDialog: MemoryConfirmDialog,
     MapView: MemoryMapView,
   };
@@ -55,6 +65,9 @@ export function createMemoryPhone(network: Http) {
     storage,
     files,
     permissions,
+    offerFiles,
+    refusePhotos,
+    purgeTemporaryFiles: () => files.temporary.clear(),
     goOffline: () => setOnline(false),
     goOnline: () => setOnline(true),
     returnToApp: () => events.emit('return'),

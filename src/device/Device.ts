@@ -1,20 +1,22 @@
 import type { ComponentType } from 'react';
 import type { ConfirmDialogProps } from './ConfirmDialog';
-import type { Files } from './Files';
+import type { FileStore } from './Files';
 import type { Http } from './Http';
 import type { MapViewProps } from './MapView';
 import type { Permissions } from './Permissions';
 import type { Pickers } from './Pickers';
 import type { Connectivity, Lifecycle, Locator } from './sensors';
 import type { Keychain, Storage } from './storage';
+import type { Transfers } from './Transfers';
 import type { ImageViewerProps, ModelViewProps } from './viewers';
 
 /** All that the app needs from the phone. The entry point hands it to `<App>`. */
 export interface Device {
   http: Http;
+  transfers: Transfers;
   keychain: Keychain;
   storage: Storage;
-  files: Files;
+  files: FileStore;
   connectivity: Connectivity;
   lifecycle: Lifecycle;
   permissions: Permissions;

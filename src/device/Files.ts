@@ -13,3 +13,16 @@ export interface StoredFile {
   name: string;
   sizeBytes: number;
 }
+
+/** The same folder, with what images and models need. Their bytes never pass through JavaScript. */
+export interface FileStore extends Files {
+  /** Creates missing folders, and replaces a file that is already there. */
+  move(from: string, to: string): Promise<void>;
+  /** Moves in a file that a picker gave. */
+  adopt(pickedUri: string, to: string): Promise<void>;
+  /** Gives fewer bytes if the file is shorter. */
+  readStart(path: string, byteCount: number): Promise<Uint8Array>;
+  sizeOf(path: string): Promise<number>;
+  /** An address that a view can show. It may change between launches, so never store it. */
+  uriOf(path: string): Promise<string>;
+}

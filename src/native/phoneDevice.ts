@@ -4,16 +4,21 @@ import { ConfirmDialog } from './ConfirmDialog';
 import { createConnectivity } from './connectivity';
 import { files } from './files';
 import { createHttp } from './http';
+import { ImageViewer } from './ImageViewer';
 import { keychain } from './keychain';
 import { lifecycle } from './lifecycle';
 import { createLocator } from './locator';
 import { GoogleMap } from './map/GoogleMap';
+import { ModelView } from './model/ModelView';
 import { permissions } from './permissions';
+import { pickers } from './pickers';
 import { storage } from './storage';
+import { createTransfers } from './transfers';
 
 export function createPhoneDevice({ apiUrl, hasMapsKey }: Settings): Device {
   return {
     http: createHttp(apiUrl),
+    transfers: createTransfers(apiUrl),
     keychain,
     storage,
     files,
@@ -21,6 +26,9 @@ export function createPhoneDevice({ apiUrl, hasMapsKey }: Settings): Device {
     lifecycle,
     permissions,
     locator: createLocator(),
+    pickers,
+    ImageViewer,
+    ModelView,
     ConfirmDialog,
     MapView: hasMapsKey ? GoogleMap : null,
   };

@@ -3,12 +3,17 @@ import { LeafletMapView } from '../map/LeafletMapView';
 import { ConfirmDialog } from './ConfirmDialog';
 import { files } from './files';
 import { http } from './http';
+import { ImageViewer } from './ImageViewer';
+import { ModelView } from './ModelView';
 import { permissions } from './permissions';
+import { pickers } from './pickers';
 import { connectivity, lifecycle, locator } from './sensors';
 import { keychain, storage } from './storage';
+import { transfers } from './transfers';
 
 export const browserDevice: Device = {
   http,
+  transfers,
   keychain,
   storage,
   files,
@@ -16,6 +21,9 @@ export const browserDevice: Device = {
   lifecycle,
   permissions,
   locator,
+  pickers,
+  ImageViewer,
+  ModelView,
   ConfirmDialog,
   MapView: LeafletMapView,
 };

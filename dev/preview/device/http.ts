@@ -1,6 +1,6 @@
 import type { Http } from '../../../src/device/Http';
 
-const PROXY_GOT_NO_ANSWER = 502;
+export const PROXY_GOT_NO_ANSWER = 502;
 
 /** Requests go to Vite, which passes them on to the API. */
 export const http: Http = {

@@ -1,8 +1,11 @@
 import type { Session } from '@lagan/domain/accounts';
 import type { Device } from '../../device/Device';
 import { createApi } from '../api/Api';
+import { createMediaApi } from '../api/MediaApi';
 import { createArchive } from '../archive/archive';
 import { watchConnection } from '../connection';
+import { createMediaCache } from '../media/mediaCache';
+import { createUploadQueue } from '../media/uploadQueue';
 import { createPinIndex } from '../pins/pinIndex';
 import { openAccountSpace } from './accountSpace';
 
@@ -11,13 +14,18 @@ export type Account = ReturnType<typeof openAccount>;
 
 export function openAccount(device: Device, { token, user }: Session, onExpired: () => void) {
   const space = openAccountSpace(device, user.id);
-  const { storage, files } = space;
+  const { storage, files, transfers } = space;
   const connection = watchConnection(device);
   const api = createApi(device.http, { token, onExpired });
-  const archive = createArchive({ api, storage });
+  const mediaApi = createMediaApi(transfers, { token, onExpired });
+  const media = createMediaCache({ mediaApi, storage, files });
+  const uploads = createUploadQueue({ mediaApi, storage, files, connection });
+  const archive = createArchive({ api, storage, media });
   const pins = createPinIndex({ api, files });
 
-  const stopCatchingUp = connection.onChance(archive.refresh);
+  const stopRefreshing = uploads.onArrival(() => archive.refresh());
+  const stopCatchingUp = connection.onChance(archive.catchUp);
+  archive.catchUp();
 
   return {
     api,
@@ -25,8 +33,13 @@ export function openAccount(device: Device, { token, user }: Session, onExpired:
     connection,
     archive,
     pins,
+    media,
+    uploads,
     close() {
+      stopRefreshing();
       stopCatchingUp();
+      uploads.close();
+      media.close();
       connection.close();
       archive.close();
       space.close();

@@ -1,11 +1,13 @@
 import type { Device } from '../../device/Device';
-import type { Files } from '../../device/Files';
+import type { FileStore } from '../../device/Files';
 import type { Storage } from '../../device/storage';
+import type { Transfers } from '../../device/Transfers';
 
 /** One account's corner of the phone. No other account's keys or files can be named from it. */
 export interface AccountSpace {
   storage: Storage;
-  files: Files;
+  files: FileStore;
+  transfers: Transfers;
   /** Refuses all further use, so that work still under way cannot write after a sign-out. */
   close(): void;
   erase(): Promise<void>;
@@ -15,7 +17,8 @@ function renameKeys<Value>(entries: Record<string, Value>, rename: (key: string)
   return Object.fromEntries(Object.entries(entries).map(([key, value]) => [rename(key), value]));
 }
 
-export function openAccountSpace({ storage, files }: Device, userId: string): AccountSpace {
+export function openAccountSpace(device: Device, userId: string): AccountSpace {
+  const { storage, files, transfers } = device;
   const folder = `accounts/${userId}`;
   const prefix = `${folder}/`;
   let isClosed = false;
@@ -42,6 +45,16 @@ export function openAccountSpace({ storage, files }: Device, userId: string): Ac
       writeText: async (path, text) => files.writeText(inside(path), text),
       list: async path => files.list(inside(path)),
       remove: async path => files.remove(inside(path)),
+      move: async (from, to) => files.move(inside(from), inside(to)),
+      adopt: async (pickedUri, to) => files.adopt(pickedUri, inside(to)),
+      readStart: async (path, byteCount) => files.readStart(inside(path), byteCount),
+      sizeOf: async path => files.sizeOf(inside(path)),
+      uriOf: async path => files.uriOf(inside(path)),
+    },
+    transfers: {
+      upload: async request => transfers.upload({ ...request, filePath: inside(request.filePath) }),
+      download: async request =>
+        transfers.download({ ...request, filePath: inside(request.filePath) }),
     },
     close() {
       isClosed = true;

@@ -1,7 +1,6 @@
-import { errorBodySchema } from '@lagan/domain/errors';
-import type { Http, HttpRequest, HttpResponse } from '../../device/Http';
-import { parseJson } from '../json';
+import type { Http, HttpRequest } from '../../device/Http';
 import { ApiError } from './ApiError';
+import { addressTo, requireSuccess, type Bearer } from './protocol';
 
 export const REQUEST_TIMEOUT_MS = 20_000;
 
@@ -10,16 +9,6 @@ export interface Api {
   get<Answer>(path: string): Promise<Answer>;
   getText(path: string): Promise<string>;
   send<Answer = void>(method: HttpRequest['method'], path: string, body?: object): Promise<Answer>;
-}
-
-interface Bearer {
-  token: string;
-  onExpired: () => void;
-}
-
-function failureOf({ status, body }: HttpResponse): ApiError {
-  const refusal = status < 500 ? parseJson(errorBodySchema, body) : null;
-  return refusal ? new ApiError('refused', refusal) : new ApiError('failed');
 }
 
 function parseAnswer<Answer>(text: string): Answer {
@@ -35,12 +24,13 @@ export function createApi(http: Http, bearer?: Bearer): Api {
   async function exchange(method: HttpRequest['method'], path: string, body?: object) {
     const controller = new AbortController();
     const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+    const address = addressTo(path, bearer);
     try {
       return await http.send({
         method,
-        path: `/v1/${path}`,
+        path: address.path,
         headers: {
-          ...(bearer && { Authorization: `Bearer ${bearer.token}` }),
+          ...address.headers,
           ...(body && { 'Content-Type': 'application/json' }),
         },
         body: body && JSON.stringify(body),
@@ -55,12 +45,7 @@ export function createApi(http: Http, bearer?: Bearer): Api {
 
   async function requestText(method: HttpRequest['method'], path: string, body?: object) {
     const response = await exchange(method, path, body);
-    if (response.status === 401) {
-      bearer?.onExpired();
-    }
-    if (response.status >= 300) {
-      throw failureOf(response);
-    }
+    requireSuccess(response, bearer);
     return response.body;
   }
 

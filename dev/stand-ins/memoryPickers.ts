@@ -1,0 +1,39 @@
+import { randomUUID } from 'node:crypto';
+import type { PickedFile, Pickers } from '../../src/device/Pickers';
+import type { MemoryFiles } from './memoryFiles';
+
+interface OfferedFile {
+  name: string;
+  bytes: Uint8Array;
+}
+
+export function createMemoryPickers(files: MemoryFiles) {
+  let offered: OfferedFile[] = [];
+  let arePhotosRefused = false;
+
+  function take(limit: number): PickedFile[] {
+    const chosen = offered.slice(0, limit);
+    offered = [];
+    return chosen.map(({ name, bytes }) => {
+      const uri = `file:///temporary/${randomUUID()}`;
+      files.temporary.set(uri, Buffer.from(bytes));
+      return { uri, name };
+    });
+  }
+
+  const pickers: Pickers = {
+    pickPhotos: async limit => (arePhotosRefused ? 'refused' : take(limit)),
+    pickFile: async () => take(1),
+  };
+
+  return {
+    pickers,
+    /** Sets what the next picker returns. With nothing on offer, a picker is cancelled. */
+    offerFiles(chosen: OfferedFile[]) {
+      offered = chosen;
+    },
+    refusePhotos() {
+      arePhotosRefused = true;
+    },
+  };
+}

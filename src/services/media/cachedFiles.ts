@@ -1,0 +1,79 @@
+import { limits } from '@lagan/domain/limits';
+import type { FileStore, StoredFile } from '../../device/Files';
+import type { Storage } from '../../device/storage';
+
+const FOLDER = 'media';
+
+/** Names the file, and also the storage key that notes its last use. */
+const pathOf = (name: string) => `${FOLDER}/${name}`;
+
+interface CachedFile extends StoredFile {
+  /** Counts up with each use of any file, so a changed clock cannot upset the order. */
+  lastUse: number;
+}
+
+export type CachedFiles = Awaited<ReturnType<typeof openCachedFiles>>;
+
+async function readFolder(files: FileStore, storage: Storage): Promise<CachedFile[]> {
+  const stored = await files.list(FOLDER);
+  const lastUses = await storage.getMany(stored.map(file => pathOf(file.name)));
+  return stored.map(file => ({ ...file, lastUse: Number(lastUses[pathOf(file.name)] ?? 0) }));
+}
+
+/** A folder of bounded size, which makes room by dropping the least recently used files. */
+export async function openCachedFiles(files: FileStore, storage: Storage) {
+  const found = await readFolder(files, storage);
+  const filesByName = new Map(found.map(file => [file.name, file]));
+  let useCount = found.reduce((latest, file) => Math.max(latest, file.lastUse), 0);
+
+  function noteUse(file: StoredFile) {
+    useCount += 1;
+    filesByName.set(file.name, { ...file, lastUse: useCount });
+    // A full disk must not hide a picture that is here. It only makes the order less exact.
+    storage.setMany({ [pathOf(file.name)]: String(useCount) }).catch(() => undefined);
+  }
+
+  async function remove(names: string[]) {
+    names.forEach(name => filesByName.delete(name));
+    await Promise.all(names.map(name => files.remove(pathOf(name))));
+    await storage.removeMany(names.map(pathOf));
+  }
+
+  function namesToEvict(bytesNeeded: number): string[] {
+    const oldestFirst = [...filesByName.values()].sort((a, b) => a.lastUse - b.lastUse);
+    let totalBytes = oldestFirst.reduce((sum, file) => sum + file.sizeBytes, bytesNeeded);
+    const names = [];
+    for (const file of oldestFirst) {
+      if (totalBytes <= limits.mediaCacheBytes) {
+        break;
+      }
+      names.push(file.name);
+      totalBytes -= file.sizeBytes;
+    }
+    return names;
+  }
+
+  return {
+    names: () => [...filesByName.keys()],
+    remove,
+
+    /** Counts as a use of the file. Null if it is not here. */
+    find(name: string): Promise<string> | null {
+      const file = filesByName.get(name);
+      if (!file) {
+        return null;
+      }
+      noteUse(file);
+      return files.uriOf(pathOf(name));
+    },
+
+    async moveIn(from: string, name: string): Promise<string> {
+      const sizeBytes = await files.sizeOf(from);
+      await files.move(from, pathOf(name));
+      const evicted = namesToEvict(sizeBytes);
+      noteUse({ name, sizeBytes });
+      await remove(evicted);
+      return files.uriOf(pathOf(name));
+    },
+  };
+}

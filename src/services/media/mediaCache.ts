@@ -1,0 +1,124 @@
+import type { MediaSize } from '@lagan/domain/media';
+import { readMediaFormat, SIGNATURE_BYTES, type MediaFormat } from '@lagan/domain/mediaFormats';
+import pLimit from 'p-limit';
+import type { FileStore } from '../../device/Files';
+import type { Storage } from '../../device/storage';
+import { ApiError } from '../api/ApiError';
+import type { MediaApi } from '../api/MediaApi';
+import { openCachedFiles, type CachedFiles } from './cachedFiles';
+import { formatWith, mediaIdIn } from './fileNames';
+
+export const DOWNLOADS_AT_ONCE = 4;
+const UNFINISHED_FOLDER = 'downloads';
+
+export interface MediaRequest {
+  id: string;
+  size: MediaSize;
+  mime: string;
+}
+
+type ProgressListener = (fraction: number) => void;
+
+export interface MediaCache {
+  /** The address of a file on the phone, which is downloaded first if it is not here. */
+  uriOf(request: MediaRequest, onProgress?: ProgressListener): Promise<string>;
+  /** Removes every size of these files. */
+  remove(mediaIds: string[]): Promise<void>;
+  close(): void;
+}
+
+interface Download {
+  uri: Promise<string>;
+  listeners: ProgressListener[];
+  controller: AbortController;
+}
+
+interface CacheSources {
+  mediaApi: MediaApi;
+  storage: Storage;
+  files: FileStore;
+}
+
+function formatOf({ size, mime }: MediaRequest): MediaFormat {
+  return formatWith(size === 'full' ? mime : 'image/jpeg');
+}
+
+// iOS takes an image with no extension for a PNG, and then cannot find it.
+const nameOf = (request: MediaRequest) =>
+  `${request.id}.${request.size}.${formatOf(request).extension}`;
+
+export function createMediaCache({ mediaApi, storage, files }: CacheSources): MediaCache {
+  const downloadsByName = new Map<string, Download>();
+  const inTurn = pLimit(DOWNLOADS_AT_ONCE);
+  let opening: Promise<CachedFiles> | null = null;
+
+  /** The folder is read at its first use, to keep it out of the app's launch. */
+  async function open(): Promise<CachedFiles> {
+    opening ??= files.remove(UNFINISHED_FOLDER).then(() => openCachedFiles(files, storage));
+    try {
+      return await opening;
+    } catch (error) {
+      opening = null;
+      throw error;
+    }
+  }
+
+  async function download(
+    request: MediaRequest,
+    signal: AbortSignal,
+    onProgress: ProgressListener,
+  ) {
+    const cached = await open();
+    const filePath = `${UNFINISHED_FOLDER}/${nameOf(request)}`;
+    try {
+      await mediaApi.download(request.id, request.size, { filePath, signal, onProgress });
+      const start = await files.readStart(filePath, SIGNATURE_BYTES);
+      if (!readMediaFormat(start, [formatOf(request).kind]).ok) {
+        // A Wi-Fi portal answered with its own page.
+        throw new ApiError('unreachable');
+      }
+      return await cached.moveIn(filePath, nameOf(request));
+    } catch (error) {
+      await files.remove(filePath);
+      throw error;
+    }
+  }
+
+  function startDownload(request: MediaRequest): Download {
+    const controller = new AbortController();
+    const listeners: ProgressListener[] = [];
+    const report = (fraction: number) => listeners.forEach(listener => listener(fraction));
+    const uri = inTurn(() => download(request, controller.signal, report)).finally(() =>
+      downloadsByName.delete(nameOf(request)),
+    );
+    const started = { uri, listeners, controller };
+    downloadsByName.set(nameOf(request), started);
+    return started;
+  }
+
+  return {
+    async uriOf(request, onProgress) {
+      const cachedUri = (await open()).find(nameOf(request));
+      if (cachedUri) {
+        return cachedUri;
+      }
+      const { uri, listeners } = downloadsByName.get(nameOf(request)) ?? startDownload(request);
+      if (onProgress) {
+        listeners.push(onProgress);
+      }
+      return uri;
+    },
+
+    async remove(mediaIds) {
+      const cached = await open();
+      const removedIds = new Set(mediaIds);
+      const isRemoved = (name: string) => removedIds.has(mediaIdIn(name));
+      const underWay = [...downloadsByName].filter(([name]) => isRemoved(name));
+      underWay.forEach(([, { controller }]) => controller.abort());
+      await Promise.allSettled(underWay.map(([, { uri }]) => uri));
+      await cached.remove(cached.names().filter(isRemoved));
+    },
+
+    close: () => downloadsByName.forEach(({ controller }) => controller.abort()),
+  };
+}
