@@ -3,7 +3,6 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { ensureDatabase, localDatabaseUrl } from './database';
 import { seedOnce } from './seed/seedOnce';
-import { wellKnownWrecks } from './seed/wellKnownWrecks';
 import { requireFreePorts } from './services/requireFreePorts';
 import {
   apiService,
@@ -33,7 +32,7 @@ async function main() {
     previewService(ports),
   ]);
   try {
-    await seedOnce(localUrl(ports.api), databaseUrl, empty ? [] : wellKnownWrecks);
+    await seedOnce(localUrl(ports.api), databaseUrl, { accountsOnly: empty });
     console.log(welcome(ports, databaseUrl, dataFolder));
     if (!(await services.endedCleanly)) {
       throw new Error('One service ended, so all have been stopped.');

@@ -1,24 +1,37 @@
 import { expect } from '@playwright/test';
+import { galleries } from '../dev/seed/pictures/galleries';
+import { renderPicture } from '../dev/seed/pictures/Picture';
 import { seedOnce } from '../dev/seed/seedOnce';
-import { wellKnownWrecks } from '../dev/seed/wellKnownWrecks';
 import { test } from './support/fixtures';
 
-test('a seed that was cut short ends with each wreck once', async ({
+const endurance = { title: 'Endurance', countryCode: 'AQ', positionAccuracy: 'unknown' } as const;
+
+test('the seed publishes every type of record', async ({ urls, databaseUrl, curatorApi }) => {
+  await seedOnce(urls.api, databaseUrl);
+
+  const types = (await curatorApi.search('')).map(record => record.type);
+  expect(new Set(types)).toEqual(new Set(['wreck', 'expedition', 'trade', 'route']));
+});
+
+test('a seed that was cut short completes the record it had begun', async ({
   urls,
   databaseUrl,
   curatorApi,
 }) => {
-  await curatorApi.publishWreck(wellKnownWrecks[0]);
+  const { id } = await curatorApi.publishWreck(endurance);
+  await curatorApi.upload({ recordId: id, bytes: await renderPicture(galleries.Endurance[0], '') });
 
-  await seedOnce(urls.api, databaseUrl, wellKnownWrecks);
+  await seedOnce(urls.api, databaseUrl);
 
-  expect(await curatorApi.search('')).toHaveLength(wellKnownWrecks.length);
+  const { images, model } = await curatorApi.read(id);
+  expect(images).toHaveLength(galleries.Endurance.length);
+  expect(model).not.toBeNull();
 });
 
 test('a finished seed does not run again', async ({ urls, databaseUrl, curatorApi }) => {
-  await seedOnce(urls.api, databaseUrl, []);
+  await seedOnce(urls.api, databaseUrl, { accountsOnly: true });
 
-  await seedOnce(urls.api, databaseUrl, wellKnownWrecks);
+  await seedOnce(urls.api, databaseUrl);
 
   expect(await curatorApi.search('')).toEqual([]);
 });

@@ -1,0 +1,60 @@
+import type { Picture } from './Picture';
+
+/** By record title. Some records have none, as in a real archive. */
+export const galleries: Record<string, Picture[]> = {
+  Endurance: [
+    { ship: 'barquentine', water: 'abyss' },
+    { ship: 'barquentine', sky: 'dawn' },
+    { ship: 'barquentine', sky: 'night' },
+    { ship: 'barquentine', sky: 'noon' },
+  ],
+  'RMS Titanic': [
+    { ship: 'liner', water: 'abyss' },
+    { ship: 'liner', sky: 'dusk' },
+    { ship: 'liner', sky: 'night' },
+  ],
+  Vasa: [
+    { ship: 'galleon', water: 'green' },
+    { ship: 'galleon', sky: 'noon' },
+    { ship: 'galleon', sky: 'dawn' },
+  ],
+  'Nuestra Señora de las Mercedes': [
+    { ship: 'galleon', sky: 'dawn' },
+    { ship: 'galleon', sky: 'night' },
+    { ship: 'galleon', sky: 'noon' },
+  ],
+  'Nuestra Señora de Atocha': [
+    { ship: 'galleon', water: 'lagoon' },
+    { ship: 'galleon', sky: 'dusk' },
+  ],
+  Bismarck: [{ ship: 'warship', water: 'abyss' }],
+  'Admiral Graf Spee': [{ ship: 'warship', sky: 'dusk' }],
+  'Mary Rose': [{ ship: 'galleon', water: 'green' }],
+  'RMS Lusitania': [{ ship: 'liner', water: 'green' }],
+  'HMHS Britannic': [{ ship: 'liner', water: 'blue' }],
+  'Antikythera wreck': [{ ship: 'ancient', water: 'blue' }],
+  'Uluburun wreck': [{ ship: 'ancient', sky: 'dawn' }],
+  'Bou Ferrer': [{ ship: 'ancient', water: 'lagoon' }],
+  Sirio: [{ ship: 'steamer', water: 'blue' }],
+  'Submarine C-3': [{ ship: 'submarine', water: 'blue' }],
+  'Reina Regente': [{ ship: 'warship', sky: 'night' }],
+  'Nossa Senhora dos Mártires': [{ ship: 'galleon', sky: 'noon' }],
+  Océan: [{ ship: 'galleon', water: 'blue' }],
+  'U-1277': [{ ship: 'submarine', water: 'green' }],
+  'SS Thistlegorm': [{ ship: 'steamer', water: 'lagoon' }],
+  'Flor de la Mar': [{ ship: 'galleon', sky: 'dusk' }],
+  Batavia: [{ ship: 'galleon', sky: 'noon' }],
+  'SS Yongala': [{ ship: 'steamer', sky: 'dawn' }],
+  Endurance22: [{ ship: 'barquentine', water: 'abyss' }],
+  'The search for Titanic': [{ ship: 'liner', water: 'abyss' }],
+  'Raising Vasa': [{ ship: 'galleon', water: 'green' }],
+  'The Mercedes surveys': [{ ship: 'galleon', sky: 'dusk' }],
+  'Silk for silver': [
+    { ship: 'galleon', sky: 'dusk' },
+    { ship: 'galleon', sky: 'noon' },
+    { ship: 'galleon', sky: 'night' },
+  ],
+  'The treasure fleets': [{ ship: 'galleon', sky: 'noon' }],
+  'The pepper carracks': [{ ship: 'galleon', sky: 'dawn' }],
+  'Manila to Acapulco': [{ ship: 'galleon', sky: 'night' }],
+};
