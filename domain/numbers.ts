@@ -6,6 +6,11 @@ export function formatNumber(value: number): string {
   return numberFormat.format(value);
 }
 
+export function formatBytes(bytes: number): string {
+  const kilobytes = Math.ceil(bytes / 1024);
+  return kilobytes < 1024 ? `${kilobytes} kB` : `${(kilobytes / 1024).toFixed(1)} MB`;
+}
+
 export function withPlainMinus(text: string): string {
   return text.replace(/[−–—]/g, '-');
 }

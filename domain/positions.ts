@@ -36,6 +36,11 @@ export function wrapLongitude(lon: number): number {
   return lon - 360 * Math.floor((lon + 180) / 360);
 }
 
+/** Five decimals are about a metre. */
+export function roundedPosition({ lat, lon }: Position, decimals = 5): Position {
+  return { lat: Number(lat.toFixed(decimals)), lon: Number(lon.toFixed(decimals)) };
+}
+
 function formatCoordinate(degrees: number, axis: Axis): string {
   const rounded = Math.abs(degrees).toFixed(4);
   const isNegative = degrees < 0 && Number(rounded) !== 0;
@@ -82,4 +87,45 @@ export function readCoordinate(typed: string, axis: Axis): Reading<number> {
     return unreadable(outOfRange(axis));
   }
   return readAs(hasMinus || hemisphere === negative ? 0 - degrees : degrees);
+}
+
+// From the surest to the least sure, as commas and spaces also occur inside a coordinate.
+const pairSeparators = [
+  /[;\t]/,
+  /(?<=\d\W*[NS])[,\s]+/i,
+  /[,\s]+(?=[EW]\s*\d)/i,
+  /,\s+/,
+  /\s+/,
+  /,(?=-|\d+\.)/,
+];
+
+/** Reads a latitude and then a longitude: `36.5, -6.3`, `36,5; -6,3` or `36° 30' N 6° 18' W`. */
+export function readPosition(typed: string): Reading<Position> {
+  const pair = pairSeparators
+    .map(separator => typed.trim().split(separator))
+    .find(parts => parts.length === 2);
+  if (!pair) {
+    return unreadable('Enter a latitude and a longitude, such as 36.05, -4.75.');
+  }
+  const lat = readCoordinate(pair[0], 'lat');
+  const lon = readCoordinate(pair[1], 'lon');
+  if (!lat.ok) {
+    return lat;
+  }
+  return lon.ok ? readAs({ lat: lat.value, lon: lon.value }) : lon;
+}
+
+/** Reads one position from each line that is not empty. */
+export function readPositions(typed: string): Reading<Position[]> {
+  const positions: Position[] = [];
+  for (const [index, line] of typed.split('\n').entries()) {
+    if (line.trim() !== '') {
+      const reading = readPosition(line);
+      if (!reading.ok) {
+        return unreadable(`Line ${index + 1}: ${reading.problem}`);
+      }
+      positions.push(reading.value);
+    }
+  }
+  return readAs(positions);
 }

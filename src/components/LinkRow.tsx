@@ -46,5 +46,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.card,
   },
-  texts: { flex: 1 },
+  texts: { flex: 1, gap: spacing.tiny },
 });

@@ -4,6 +4,8 @@ import { archive, records } from './en/archive';
 import { common, countries, failures, permissions } from './en/common';
 import { editor } from './en/editor';
 import { explore } from './en/explore';
+import { media } from './en/media';
+import { modelViewer } from './en/modelViewer';
 import { profile } from './en/profile';
 import { research } from './en/research';
 
@@ -15,6 +17,8 @@ const translation = {
   editor,
   explore,
   failures,
+  media,
+  modelViewer,
   permissions,
   profile,
   records,

@@ -1,5 +1,6 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { useUser } from '../contexts/AccountContext';
+import { ModelViewerScreen } from '../screens/ModelViewerScreen/ModelViewerScreen';
 import { RecordEditorScreen } from '../screens/RecordEditorScreen/RecordEditorScreen';
 import { VerifyEmailScreen } from '../screens/VerifyEmailScreen/VerifyEmailScreen';
 import type { AccountRoutes } from './routes';
@@ -16,6 +17,11 @@ export function AccountStack() {
     <Stack.Navigator screenOptions={stackOptions}>
       {!emailVerified && <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />}
       <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen
+        name="ModelViewer"
+        component={ModelViewerScreen}
+        options={{ gestureEnabled: false }}
+      />
       <Stack.Screen name="RecordEditor" component={RecordEditorScreen} />
     </Stack.Navigator>
   );

@@ -18,6 +18,7 @@ export const colors = {
   textSecondary: '#616161',
   disabled: '#9E9E9E',
   scrim: 'rgba(0, 0, 0, 0.45)',
+  scrimDeep: 'rgba(0, 0, 0, 0.7)',
   shadow: 'rgba(0, 0, 0, 0.22)',
 
   error: '#D32F2F',

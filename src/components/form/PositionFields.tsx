@@ -7,7 +7,7 @@ import { Button } from '../Button';
 import { FieldRow } from './FieldRow';
 import { PositionPicker } from './PositionPicker';
 import { TextField } from './TextField';
-import { coordinateText, typedLatitude, typedLongitude } from './typedValues';
+import { numberText, typedLatitude, typedLongitude } from './typedValues';
 
 const typedPosition = z.object({ lat: typedLatitude, lon: typedLongitude }).pipe(positionSchema);
 
@@ -25,8 +25,8 @@ export function PositionFields<Typed extends FieldValues, Valid>(props: Props<Ty
   const [isPicking, setIsPicking] = useState(false);
 
   function pick(position: Position) {
-    lat.onChange(coordinateText(position.lat));
-    lon.onChange(coordinateText(position.lon));
+    lat.onChange(numberText(position.lat));
+    lon.onChange(numberText(position.lon));
     setIsPicking(false);
   }
 

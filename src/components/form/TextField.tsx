@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: sizes.touchTarget,
+    paddingVertical: spacing.medium,
     paddingLeft: 0,
     paddingRight: spacing.medium,
     fontFamily: typography.body.fontFamily,
@@ -87,7 +88,6 @@ const styles = StyleSheet.create({
   paragraphs: {
     minHeight: sizes.textArea,
     maxHeight: sizes.textArea * 2,
-    paddingVertical: spacing.medium,
     verticalAlign: 'top',
   },
 });

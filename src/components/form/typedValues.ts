@@ -1,6 +1,6 @@
 import { readNumber } from '@lagan/domain/numbers';
-import { readCoordinate } from '@lagan/domain/positions';
-import type { Reading } from '@lagan/domain/reading';
+import { readCoordinate, readPositions, type Position } from '@lagan/domain/positions';
+import { readAs, type Reading } from '@lagan/domain/reading';
 import { formatYear, readYear } from '@lagan/domain/years';
 import { z } from 'zod';
 
@@ -19,16 +19,17 @@ function typed<Value>(read: (text: string) => Reading<Value>) {
   });
 }
 
+export const typedOptionalText = typed(readAs);
 export const typedNumber = typed(readNumber);
 export const typedYear = typed(readYear);
 export const typedLatitude = typed(text => readCoordinate(text, 'lat'));
 export const typedLongitude = typed(text => readCoordinate(text, 'lon'));
+export const typedPositions = typed(readPositions).transform(positions => positions ?? []);
 
+export const positionsText = (positions: Position[]) =>
+  positions.map(({ lat, lon }) => `${lat}, ${lon}`).join('\n');
 export const numberText = (value?: number | null) => value?.toString() ?? '';
 export const yearText = (year?: number | null) => (year ? formatYear(year) : '');
-
-/** Five decimals are about a metre, which is finer than a tap on the map. */
-export const coordinateText = (degrees: number) => degrees.toFixed(5);
 
 /** Reads a form's text into values, and then holds those to the schema that the server uses. */
 export function checkedBy<Typed, Valid>(

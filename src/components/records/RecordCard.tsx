@@ -3,18 +3,20 @@ import { recordPeriod } from '@lagan/domain/archive/record';
 import { countryName } from '@lagan/domain/countries';
 import { formatPeriod } from '@lagan/domain/years';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { colors } from '../../styles/colors';
-import { radius, sizes } from '../../styles/spacing';
-import { Icon } from '../Icon';
+import { useUploads } from '../../hooks/useUploads';
 import { LinkRow } from '../LinkRow';
+import { MediaImage } from '../media/CoverImage';
 import { Pill, PillRow } from '../Pill';
+import { Thumbnail } from '../Thumbnail';
 import { recordIcons } from './recordIcons';
 
 export function RecordCard({ record, onPress }: { record: RecordSummary; onPress: () => void }) {
   const { t } = useTranslation();
+  const uploads = useUploads(upload => upload.fields.recordId === record.id);
+  const hasFailedUpload = uploads.some(upload => upload.status === 'failed');
   const country = countryName(record.countryCode);
   const period = recordPeriod(record);
+  const { thumbnailId } = record;
 
   return (
     <LinkRow
@@ -22,26 +24,22 @@ export function RecordCard({ record, onPress }: { record: RecordSummary; onPress
       detail={period ? `${country} · ${formatPeriod(period)}` : country}
       onPress={onPress}
       picture={
-        <View style={styles.thumbnail}>
-          <Icon name={recordIcons[record.type]} color="primary" size={sizes.iconLarge} />
-        </View>
+        <Thumbnail icon={recordIcons[record.type]}>
+          {thumbnailId !== null && (
+            <MediaImage key={thumbnailId} id={thumbnailId} size="thumbnail" />
+          )}
+        </Thumbnail>
       }
     >
       <PillRow>
+        {record.type === 'route' && <Pill label={t('records.types.route')} />}
+        {record.hasModel && <Pill label={t('records.model')} />}
         {record.status === 'draft' && <Pill tone="caution" label={t('records.statuses.draft')} />}
+        {hasFailedUpload && <Pill tone="error" label={t('media.failed')} />}
+        {!hasFailedUpload && uploads.length > 0 && (
+          <Pill tone="caution" label={t('media.pending')} />
+        )}
       </PillRow>
     </LinkRow>
   );
 }
-
-const styles = StyleSheet.create({
-  thumbnail: {
-    width: sizes.thumbnail,
-    height: sizes.thumbnail,
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: radius.control,
-    backgroundColor: colors.primaryTint,
-  },
-});

@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useRecordList } from '../../hooks/useRecordList';
-import type { ListFilter } from '../../services/archive/listPath';
+import type { ListFilter } from '../../services/archive/listFilter';
 import { spacing } from '../../styles/spacing';
 import { CardList } from '../CardList';
 import { EmptyState } from '../EmptyState';
 import { FailureNotice } from '../FailureNotice';
 import { Loading, Spinner } from '../Loading';
+import { Notice } from '../Notice';
 import { RecordCard } from './RecordCard';
 
 interface Props {
@@ -21,7 +22,8 @@ interface Props {
 
 export function RecordList({ filter, controls, emptyAdvice, onOpen }: Props) {
   const { t } = useTranslation();
-  const { records, error, isLoadingMore, reload, retry, loadMore } = useRecordList(filter);
+  const { records, savedRecords, error, isLoadingMore, reload, retry, loadMore } =
+    useRecordList(filter);
   const pullToRefresh = usePullToRefresh(reload);
 
   const isNarrowed = Boolean(filter.search?.trim() || filter.countryCodes?.length);
@@ -36,11 +38,19 @@ export function RecordList({ filter, controls, emptyAdvice, onOpen }: Props) {
       <View style={styles.controls}>
         {controls}
         {records && <FailureNotice error={error} onRetry={retry} />}
+        {savedRecords && (
+          <Notice
+            tone="caution"
+            icon="cloud-off-outline"
+            message={t('archive.savedOnly')}
+            action={{ label: t('common.retry'), onPress: retry }}
+          />
+        )}
       </View>
       <CardList
         // Other results start from their top, not from where the last ones were scrolled to.
         key={records?.[0]?.id}
-        data={records}
+        data={records ?? savedRecords}
         keyExtractor={record => record.id}
         renderItem={({ item }) => <RecordCard record={item} onPress={() => onOpen(item)} />}
         onEndReached={loadMore}

@@ -5,6 +5,7 @@ export const archive = {
   segments: { wrecks: 'Wrecks', expeditions: 'Expeditions', trade: 'Trade' },
   empty: 'No records yet',
   emptyAdvice: 'Records appear here as curators publish them. Pull down to check again.',
+  savedOnly: 'Lagan cannot be reached. These are the records saved on this phone.',
   noMatch: 'Nothing matches',
   noMatchAdvice: 'Try another spelling, or remove a filter.',
 };
@@ -15,6 +16,11 @@ export const records = {
   record: 'Record',
   unavailable: 'Record no longer available',
   unavailableAdvice: 'A curator has withdrawn it. Go back to find another.',
+  savedCopy: 'Lagan cannot be reached. This is the copy saved on this phone.',
+  view3d: 'View 3D',
+  model: '3D model',
+  showOnMap: 'Show on map',
+
   history: 'History',
   technicalData: 'Technical data',
   vesselType: 'Vessel type',
@@ -28,4 +34,28 @@ export const records = {
   position: 'Position',
   approximatePosition: 'Approximate position',
   unknownPosition: 'The position of this wreck is not known.',
+  expeditions: 'Expeditions',
+
+  team: 'Team',
+  objectives: 'Objectives',
+  technology: 'Technology',
+  chronology: 'Chronology',
+  wrecksStudied: 'Wrecks studied',
+  sources: 'Sources',
+  noBrowser: 'This phone could not open the link.',
+
+  narrative: 'Narrative',
+  routes: 'Routes',
+  cargoes: 'Cargoes',
+  ports: 'Ports',
+  portsMap: 'Map of the ports',
+  context: 'Historical context',
+  curiosities: 'Curiosities',
+
+  course: 'Course',
+  routeMap: 'Map of the route',
+  inUse: 'Period of use',
+  start: 'Start',
+  end: 'End',
+  tradeStories: 'Trade stories',
 };

@@ -9,6 +9,7 @@ export const common = {
   close: 'Close',
   done: 'Done',
   save: 'Save',
+  undo: 'Undo',
   retry: 'Retry',
   loading: 'Loading',
   couldNotLoad: 'Could not load this',

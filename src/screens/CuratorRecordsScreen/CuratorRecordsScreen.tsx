@@ -1,8 +1,11 @@
+import { recordTypeSchema } from '@lagan/domain/archive/commonFields';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActionSheet } from '../../components/ActionSheet';
 import { FloatingButton } from '../../components/FloatingButton';
 import { HeaderBand } from '../../components/HeaderBand';
 import { Page } from '../../components/Page';
+import { recordIcons } from '../../components/records/recordIcons';
 import { RecordList } from '../../components/records/RecordList';
 import { SearchBox } from '../../components/SearchBox';
 import { Segments } from '../../components/Segments';
@@ -15,6 +18,7 @@ export function CuratorRecordsScreen() {
   const navigation = useAppNavigation();
   const [search, setSearch] = useState('');
   const [status, setStatus] = useState<(typeof statuses)[number]>('any');
+  const [isChoosingType, setIsChoosingType] = useState(false);
 
   return (
     <Page>
@@ -36,9 +40,20 @@ export function CuratorRecordsScreen() {
       />
       <FloatingButton
         icon="plus"
-        label={t('editor.newTitles.wreck')}
-        onPress={() => navigation.navigate('RecordEditor', { type: 'wreck' })}
+        label={t('editor.newRecord')}
+        onPress={() => setIsChoosingType(true)}
       />
+      {isChoosingType && (
+        <ActionSheet
+          title={t('editor.newRecord')}
+          onClose={() => setIsChoosingType(false)}
+          actions={recordTypeSchema.options.map(type => ({
+            label: t(`editor.newTitles.${type}`),
+            icon: recordIcons[type],
+            onPress: () => navigation.navigate('RecordEditor', { type }),
+          }))}
+        />
+      )}
     </Page>
   );
 }

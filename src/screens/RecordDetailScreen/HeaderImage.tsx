@@ -2,12 +2,15 @@ import type { ArchiveRecord } from '@lagan/domain/archive/record';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Icon } from '../../components/Icon';
+import { MediaImage } from '../../components/media/CoverImage';
 import { recordIcons } from '../../components/records/recordIcons';
 import { SeaGradient } from '../../components/SeaGradient';
 import { colors } from '../../styles/colors';
 import { sizes } from '../../styles/spacing';
 
+/** The record's first image, over a drawn sea that shows while there is none. */
 export function HeaderImage({ record }: { record: ArchiveRecord }) {
+  const cover = record.images.at(0);
   return (
     <View style={styles.header}>
       <SeaGradient surface="cyanBright" />
@@ -22,6 +25,7 @@ export function HeaderImage({ record }: { record: ArchiveRecord }) {
         <Path d="M0 196q70-22 170-6t220-8v38H0z" fill={colors.seaBed} />
       </Svg>
       <Icon name={recordIcons[record.type]} color="onPrimary" size={sizes.thumbnail} />
+      {cover && <MediaImage id={cover.id} size="screen" label={cover.caption || record.title} />}
     </View>
   );
 }

@@ -1,16 +1,12 @@
 import type { WreckRecord } from '@lagan/domain/archive/record';
 import { formatPosition } from '@lagan/domain/positions';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { Pill } from '../../components/Pill';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
-import { FramedMap } from '../../map/FramedMap';
+import { MiniMap } from '../../map/MiniMap';
 import { wreckMarker } from '../../map/wreckMarker';
-import { radius, sizes } from '../../styles/spacing';
-
-const REGIONAL_ZOOM = 5;
 
 export function PositionSection({ wreck }: { wreck: WreckRecord }) {
   const { t } = useTranslation();
@@ -29,13 +25,10 @@ export function PositionSection({ wreck }: { wreck: WreckRecord }) {
   return (
     <Section title={t('records.position')}>
       <Card>
-        <FramedMap
-          key={formatPosition(position)}
-          isStill
+        <MiniMap
           label={t('records.position')}
-          initialCamera={{ center: position, zoom: REGIONAL_ZOOM }}
+          framed={[position]}
           markers={[wreckMarker({ id, title, position, isApproximate })]}
-          style={styles.map}
         />
         <Text variant="headingSmall" selectable>
           {formatPosition(position)}
@@ -45,7 +38,3 @@ export function PositionSection({ wreck }: { wreck: WreckRecord }) {
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  map: { height: sizes.miniMap, overflow: 'hidden', borderRadius: radius.control },
-});

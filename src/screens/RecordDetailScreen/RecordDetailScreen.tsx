@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { MissingRecordPage } from '../../components/records/MissingRecordPage';
 import { RoundButton } from '../../components/RoundButton';
@@ -9,9 +10,11 @@ import { useRecord } from '../../hooks/useRecord';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { colors } from '../../styles/colors';
 import { spacing } from '../../styles/spacing';
+import { Gallery } from './Gallery';
 import { HeaderImage } from './HeaderImage';
+import { RecordActions } from './RecordActions';
 import { RecordHeading } from './RecordHeading';
-import { WreckSections } from './WreckSections';
+import { RecordSections } from './RecordSections';
 
 export function RecordDetailScreen({ route }: ScreenProps<'RecordDetail'>) {
   const { t } = useTranslation();
@@ -31,7 +34,12 @@ export function RecordDetailScreen({ route }: ScreenProps<'RecordDetail'>) {
         <HeaderImage record={record} />
         <View style={styles.body}>
           <RecordHeading record={record} />
-          <WreckSections wreck={record} />
+          {query.isError && (
+            <Notice tone="caution" icon="cloud-off-outline" message={t('records.savedCopy')} />
+          )}
+          <RecordActions record={record} />
+          {record.images.length > 0 && <Gallery images={record.images} />}
+          <RecordSections record={record} />
         </View>
       </ScrollView>
       <RoundButton

@@ -1,5 +1,6 @@
 import type { WreckRecord } from '@lagan/domain/archive/record';
 import { useTranslation } from 'react-i18next';
+import { LinkedSection } from './LinkedSection';
 import { PositionSection } from './PositionSection';
 import { ProseSection } from './ProseSection';
 import { TechnicalSection } from './TechnicalSection';
@@ -11,6 +12,7 @@ export function WreckSections({ wreck }: { wreck: WreckRecord }) {
       <ProseSection title={t('records.history')} text={wreck.history} />
       <TechnicalSection wreck={wreck} />
       <PositionSection wreck={wreck} />
+      <LinkedSection title={t('records.expeditions')} records={wreck.linked} />
     </>
   );
 }

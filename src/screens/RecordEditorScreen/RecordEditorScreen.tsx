@@ -2,13 +2,43 @@ import { useQuery } from '@tanstack/react-query';
 import { MissingRecordPage } from '../../components/records/MissingRecordPage';
 import { useAccount } from '../../contexts/AccountContext';
 import type { ScreenProps } from '../../navigation/routes';
+import { ExpeditionForm } from './ExpeditionForm';
+import { RouteForm } from './RouteForm';
+import { TradeForm } from './TradeForm';
 import { WreckForm } from './WreckForm';
 
-function ExistingRecordEditor({ recordId }: { recordId: string }) {
-  const query = useQuery(useAccount().archive.recordToEditQuery(recordId));
-  return query.data ? <WreckForm wreck={query.data} /> : <MissingRecordPage query={query} />;
+const blankForms = {
+  wreck: <WreckForm />,
+  expedition: <ExpeditionForm />,
+  trade: <TradeForm />,
+  route: <RouteForm />,
+};
+
+function FilledForm({ recordId }: { recordId: string }) {
+  const { archive } = useAccount();
+  // Editing starts from the server's newest version, which must then hold still to catch conflicts.
+  const query = useQuery({
+    ...archive.recordQuery(recordId),
+    queryKey: ['recordToEdit', recordId],
+    staleTime: 'static',
+    gcTime: 0,
+  });
+  const record = query.data;
+
+  switch (record?.type) {
+    case undefined:
+      return <MissingRecordPage query={query} />;
+    case 'wreck':
+      return <WreckForm wreck={record} />;
+    case 'expedition':
+      return <ExpeditionForm expedition={record} />;
+    case 'trade':
+      return <TradeForm trade={record} />;
+    case 'route':
+      return <RouteForm route={record} />;
+  }
 }
 
 export function RecordEditorScreen({ route: { params } }: ScreenProps<'RecordEditor'>) {
-  return 'recordId' in params ? <ExistingRecordEditor recordId={params.recordId} /> : <WreckForm />;
+  return 'recordId' in params ? <FilledForm recordId={params.recordId} /> : blankForms[params.type];
 }

@@ -10,7 +10,10 @@ import { Notice } from '../../components/Notice';
 import { Page, PageBody, PageFooter } from '../../components/Page';
 import { CommonFields } from './CommonFields';
 import type { CommonValues } from './commonValues';
+import { ImagesField } from './ImagesField';
+import { ModelField } from './ModelField';
 import { useRecordSaving } from './useRecordSaving';
+import { WaitingUploads } from './WaitingUploads';
 
 interface Props<Typed extends CommonValues, Content extends RecordContent> {
   form: UseFormReturn<Typed, unknown, Content>;
@@ -36,9 +39,12 @@ export function RecordForm<Typed extends CommonValues, Content extends RecordCon
         subtitle={t(`records.statuses.${record?.status ?? 'draft'}`)}
       />
       <PageBody>
+        {record && <WaitingUploads recordId={record.id} />}
         <FormProvider {...form}>
           <CommonFields />
           {children}
+          <ImagesField />
+          <ModelField />
         </FormProvider>
       </PageBody>
       <PageFooter>

@@ -1,8 +1,9 @@
 import type { ArchiveRecord } from '@lagan/domain/archive/record';
 import { z } from 'zod';
 import { typedYear, yearText } from '../../components/form/typedValues';
+import { mediaValuesOf, typedMedia } from './mediaValues';
 
-export const typedCommonFields = z.object({
+export const typedCommonFields = typedMedia.extend({
   title: z.string(),
   countryCode: z.string(),
   summary: z.string(),
@@ -14,6 +15,7 @@ export type CommonValues = z.input<typeof typedCommonFields>;
 
 export function commonValuesOf(record?: ArchiveRecord): CommonValues {
   return {
+    ...mediaValuesOf(record),
     title: record?.title ?? '',
     countryCode: record?.countryCode ?? '',
     summary: record?.summary ?? '',

@@ -1,89 +1,61 @@
-import type { RecordList } from '@lagan/domain/archive/listing';
-import type { ArchiveRecord, RecordContent } from '@lagan/domain/archive/record';
+import type { RecordList, RecordSummary } from '@lagan/domain/archive/listing';
+import type { MapFeatures } from '@lagan/domain/archive/mapFeatures';
+import {
+  summaryOf,
+  type ArchiveRecord,
+  type RecordContent,
+  type RecordUpdate,
+} from '@lagan/domain/archive/record';
 import type { CountryList } from '@lagan/domain/countries';
-import { experimental_createQueryPersister } from '@tanstack/query-persist-client-core';
-import { infiniteQueryOptions, QueryClient, queryOptions } from '@tanstack/react-query';
 import type { Storage } from '../../device/storage';
-import type { Api } from '../api/Api';
-import { refusalIn } from '../api/ApiError';
-import { listPath, type ListFilter } from './listPath';
+import { listPath, passesFilter, type ListFilter } from './listFilter';
+import { createRecordCopies, recordKey, type CopySources } from './recordCopies';
+import { openStoredQueries } from './storedQueries';
 
-export function createArchive({ api, storage }: { api: Api; storage: Storage }) {
-  // A query that fails at once can say "offline"; one that waits for the network says nothing.
-  const queryClient = new QueryClient({
-    defaultOptions: {
-      queries: { networkMode: 'always', retry: false },
-      mutations: { networkMode: 'always' },
-    },
-  });
+export function createArchive({ api, media, storage }: CopySources & { storage: Storage }) {
+  const queries = openStoredQueries(storage, ['record', 'countries', 'mapFeatures']);
+  const copies = createRecordCopies(queries, { api, media });
 
-  const { persisterFn } = experimental_createQueryPersister({
-    maxAge: Infinity,
-    prefix: 'query',
-    storage: {
-      getItem: async key => (await storage.getMany([key]))[key],
-      // A full phone loses only its offline copy of something that the server holds.
-      setItem: (key, value) => storage.setMany({ [key]: value }).catch(() => {}),
-      removeItem: key => storage.removeMany([key]),
-    },
-  });
-  queryClient.setQueryDefaults(['record'], { persister: persisterFn });
-  queryClient.setQueryDefaults(['countries'], { persister: persisterFn });
+  const refresh = () => queries.client.invalidateQueries();
 
-  /** Null for a record that is gone, so that the answer replaces the phone's copy. */
-  async function fetchRecord(id: string): Promise<ArchiveRecord | null> {
-    try {
-      return await api.get<ArchiveRecord>(`records/${id}`);
-    } catch (error) {
-      if (refusalIn(error)?.code === 'not_found') {
-        return null;
-      }
-      throw error;
-    }
+  async function showSaved(record: ArchiveRecord): Promise<ArchiveRecord> {
+    await queries.write(recordKey(record.id), record);
+    refresh();
+    return record;
   }
 
-  const recordQuery = (id: string) =>
-    queryOptions({ queryKey: ['record', id], queryFn: () => fetchRecord(id) });
-
-  const refresh = () => queryClient.invalidateQueries();
-
   return {
-    queryClient,
-    fetchRecord,
-    recordQuery,
+    queryClient: queries.client,
+    copies,
     refresh,
 
-    /** Editing starts from the server's newest version, and that version then holds still. */
-    recordToEditQuery: (id: string) =>
-      queryOptions({
-        queryKey: ['recordToEdit', id],
-        queryFn: () => fetchRecord(id),
-        staleTime: 'static',
-        gcTime: 0,
-      }),
+    /** With no signal this waits for the next contact. */
+    catchUp: () => Promise.allSettled([refresh(), copies.followWithdrawals()]),
 
-    listQuery: (filter: ListFilter) =>
-      infiniteQueryOptions({
-        queryKey: ['records', filter],
-        queryFn: ({ pageParam }) => api.get<RecordList>(listPath(filter, pageParam)),
-        initialPageParam: '',
-        getNextPageParam: page => page.nextCursor,
-      }),
-
-    countriesQuery: queryOptions({
-      queryKey: ['countries'],
-      queryFn: () => api.get<CountryList>('countries'),
+    recordQuery: (id: string) => ({
+      queryKey: recordKey(id),
+      queryFn: () => copies.fetchNewest(id),
     }),
-
-    async saveRecord(content: RecordContent, edited?: Pick<ArchiveRecord, 'id' | 'version'>) {
-      const saved: ArchiveRecord = edited
-        ? await api.send('PUT', `records/${edited.id}`, { ...content, version: edited.version })
-        : await api.send('POST', 'records', content);
-      queryClient.setQueryData(recordQuery(saved.id).queryKey, saved);
-      refresh();
-      return saved;
+    countriesQuery: { queryKey: ['countries'], queryFn: () => api.get<CountryList>('countries') },
+    mapFeaturesQuery: {
+      queryKey: ['mapFeatures'],
+      queryFn: () => api.get<MapFeatures>('map/features'),
     },
 
-    close: () => queryClient.clear(),
+    list: (filter: ListFilter, cursor: string) => api.get<RecordList>(listPath(filter, cursor)),
+
+    async listCopies(filter: ListFilter): Promise<RecordSummary[]> {
+      return [...(await copies.readAll()).values()]
+        .flatMap(copy => (copy && passesFilter(copy, filter) ? summaryOf(copy) : []))
+        .sort((first, second) => first.title.localeCompare(second.title));
+    },
+
+    create: (content: RecordContent) =>
+      api.send<ArchiveRecord>('POST', 'records', content).then(showSaved),
+
+    update: (id: string, update: RecordUpdate) =>
+      api.send<ArchiveRecord>('PUT', `records/${id}`, update).then(showSaved),
+
+    close: () => queries.client.clear(),
   };
 }

@@ -1,0 +1,42 @@
+import type { Source } from '@lagan/domain/archive/sources';
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { RowsField } from '../../components/form/RowsField';
+import { TextField } from '../../components/form/TextField';
+import { typedOptionalText } from '../../components/form/typedValues';
+
+export const typedSources = z.array(z.object({ label: z.string(), url: typedOptionalText }));
+
+export const sourceRowsOf = (sources: Source[] = []) =>
+  sources.map(({ label, url }) => ({ label, url: url ?? '' }));
+
+export function SourcesField() {
+  const { t } = useTranslation();
+  const { control } = useFormContext<{ sources: z.input<typeof typedSources> }>();
+  return (
+    <RowsField
+      control={control}
+      name="sources"
+      title={t('records.sources')}
+      rowName={t('editor.rows.sources')}
+      blankRow={{ label: '', url: '' }}
+      renderRow={index => (
+        <>
+          <TextField
+            control={control}
+            name={`sources.${index}.label`}
+            kind="sentence"
+            label={t('editor.fields.citation')}
+          />
+          <TextField
+            control={control}
+            name={`sources.${index}.url`}
+            kind="link"
+            label={t('editor.fields.link')}
+          />
+        </>
+      )}
+    />
+  );
+}
