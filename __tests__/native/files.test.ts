@@ -1,5 +1,6 @@
-import { readFile, rm } from 'node:fs/promises';
-import { fileURLToPath } from 'node:url';
+import { existsSync } from 'node:fs';
+import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { fileURLToPath, pathToFileURL } from 'node:url';
 import { files } from '../../src/native/files';
 import { appendFile, DocumentDirectoryPath } from './libraries/reactNativeFs';
 
@@ -14,6 +15,13 @@ afterEach(async () => {
   appendFile.mockClear();
   await rm(DocumentDirectoryPath, { recursive: true, force: true });
 });
+
+async function pick(name: string, bytes: number[]) {
+  const file = `${DocumentDirectoryPath}/${name}`;
+  await mkdir(DocumentDirectoryPath, { recursive: true });
+  await writeFile(file, Buffer.from(bytes));
+  return pathToFileURL(file).href;
+}
 
 test('writes into folders that do not exist yet', async () => {
   await files.writeText('pins/pages/1.json', 'Señora');
@@ -84,4 +92,51 @@ test('removes a folder with all that it holds', async () => {
 
 test('removing what is already gone succeeds', async () => {
   await expect(files.remove('pins')).resolves.toBeUndefined();
+});
+
+test('moves a file into folders that do not exist yet', async () => {
+  await files.writeText('downloads/1.jpg', 'hull');
+
+  await files.move('downloads/1.jpg', 'media/1.jpg');
+
+  expect(await files.readText('media/1.jpg')).toBe('hull');
+});
+
+test('moves a file onto another', async () => {
+  await files.writeText('old.jpg', 'old');
+  await files.writeText('new.jpg', 'new');
+
+  await files.move('new.jpg', 'old.jpg');
+
+  expect(await files.readText('old.jpg')).toBe('new');
+});
+
+test('adopts a picked file whose address is percent-encoded', async () => {
+  await files.adopt(await pick('Señora #1 100%.jpg', [1, 2, 3]), 'uploads/1.jpg');
+
+  expect(await files.sizeOf('uploads/1.jpg')).toBe(3);
+});
+
+test("adopting leaves no copy in the picker's folder", async () => {
+  const uri = await pick('bow.jpg', [1]);
+
+  await files.adopt(uri, 'uploads/1.jpg');
+
+  expect(existsSync(fileURLToPath(uri))).toBe(false);
+});
+
+test.each([
+  ['a long file', [0xff, 0xd8, 0x00, 0xe0], [0xff, 0xd8, 0x00]],
+  ['a short file', [0x89], [0x89]],
+  ['an empty file', [], []],
+])('reads the first bytes of %s', async (_kind, bytes, start) => {
+  await files.adopt(await pick('bow.jpg', bytes), '1.jpg');
+
+  expect([...(await files.readStart('1.jpg', 3))]).toEqual(start);
+});
+
+test("gives a file's address with its spaces encoded", async () => {
+  expect(await files.uriOf('1.jpg')).toBe(
+    pathToFileURL(`${DocumentDirectoryPath}/files/1.jpg`).href,
+  );
 });

@@ -5,9 +5,12 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({}));
 jest.mock('@react-native-async-storage/async-storage', () => ({ createAsyncStorage: jest.fn() }));
 jest.mock('@react-native-community/geolocation', () => ({ setRNConfiguration: jest.fn() }));
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn() }));
+jest.mock('@react-native-documents/picker', () => ({}));
+jest.mock('react-native-image-picker', () => ({}));
 jest.mock('react-native-keychain', () => ({}));
 jest.mock('react-native-maps', () => ({}));
 jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
+jest.mock('react-native-webview', () => ({}));
 
 const apiUrl = 'https://api.lagan.test';
 

@@ -37,3 +37,13 @@ export async function readDir(folder: string) {
     return { name, size: details.size, isFile: () => details.isFile() };
   });
 }
+
+export const stat = fs.stat;
+
+export async function read(file: string, length: number, position: number, encoding: string) {
+  const bytes = await fs.readFile(file);
+  if (Platform.OS === 'android' && bytes.length === 0) {
+    throw new Error('The stream has ended.');
+  }
+  return bytes.toString(encoding === 'ascii' ? 'latin1' : 'utf8', position, position + length);
+}

@@ -1,0 +1,102 @@
+import { keepLocalCopy, types } from '@react-native-documents/picker';
+import { launchImageLibrary } from 'react-native-image-picker';
+import { pickers } from '../../src/native/pickers';
+
+jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
+jest.mock('@react-native-documents/picker', () => {
+  jest.requireActual('react-native').NativeModules.RNDocumentPicker = {};
+  const library = jest.requireActual('@react-native-documents/picker');
+  return { ...library, pick: jest.fn(), keepLocalCopy: jest.fn() };
+});
+
+describe('pickPhotos', () => {
+  const library = jest.mocked(launchImageLibrary);
+  const bow = { uri: 'file:///cache/1.jpg', fileName: 'bow.jpg' };
+  const stern = { uri: 'file:///cache/2.jpg', fileName: 'stern.jpg' };
+
+  beforeEach(() => library.mockResolvedValue({ assets: [bow, stern] }));
+
+  test('gives the chosen photos in order', async () => {
+    expect(await pickers.pickPhotos(5)).toEqual([
+      { uri: bow.uri, name: 'bow.jpg' },
+      { uri: stern.uri, name: 'stern.jpg' },
+    ]);
+  });
+
+  test('asks for compatible photos, with no option that needs a permission or re-encodes', async () => {
+    await pickers.pickPhotos(5);
+
+    expect(library).toHaveBeenLastCalledWith({
+      mediaType: 'photo',
+      selectionLimit: 5,
+      assetRepresentationMode: 'compatible',
+    });
+  });
+
+  test("holds the limit when the system's picker does not", async () => {
+    expect(await pickers.pickPhotos(1)).toHaveLength(1);
+  });
+
+  test('cancelling gives no photos', async () => {
+    library.mockResolvedValue({ didCancel: true });
+
+    expect(await pickers.pickPhotos(5)).toEqual([]);
+  });
+
+  test('says when access is refused', async () => {
+    library.mockResolvedValue({ errorCode: 'permission' });
+
+    expect(await pickers.pickPhotos(5)).toBe('refused');
+  });
+
+  test('rejects when the library resolves with an error', async () => {
+    library.mockResolvedValue({ errorCode: 'others', errorMessage: 'No gallery' });
+
+    await expect(pickers.pickPhotos(5)).rejects.toThrow('No gallery');
+  });
+});
+
+describe('pickFile', () => {
+  const pick: jest.Mock = jest.requireMock('@react-native-documents/picker').pick;
+  const copy = jest.mocked(keepLocalCopy);
+  const sourceUri = 'content://documents/1';
+
+  beforeEach(() => {
+    pick.mockResolvedValue([{ uri: sourceUri, name: 'Señora.glb' }]);
+    copy.mockResolvedValue([{ status: 'success', sourceUri, localUri: 'file:///cache/picked' }]);
+  });
+
+  test("gives a local copy, with the file's own name", async () => {
+    expect(await pickers.pickFile()).toEqual([{ uri: 'file:///cache/picked', name: 'Señora.glb' }]);
+  });
+
+  test('offers every type of file', async () => {
+    await pickers.pickFile();
+
+    expect(pick).toHaveBeenLastCalledWith({ type: types.allFiles });
+  });
+
+  test('stores the copy under an ASCII name', async () => {
+    await pickers.pickFile();
+
+    expect(copy.mock.lastCall?.[0].files).toEqual([{ uri: sourceUri, fileName: 'picked' }]);
+  });
+
+  test('cancelling gives no files', async () => {
+    pick.mockRejectedValue({ code: 'OPERATION_CANCELED' });
+
+    expect(await pickers.pickFile()).toEqual([]);
+  });
+
+  test('rejects when the picker fails', async () => {
+    pick.mockRejectedValue(new Error('No file manager'));
+
+    await expect(pickers.pickFile()).rejects.toThrow('No file manager');
+  });
+
+  test('rejects when the copy resolves with an error', async () => {
+    copy.mockResolvedValue([{ status: 'error', sourceUri, copyError: 'No space left' }]);
+
+    await expect(pickers.pickFile()).rejects.toThrow('No space left');
+  });
+});
