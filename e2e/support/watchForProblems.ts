@@ -6,6 +6,9 @@ const messagesThatAreNotOurs = [
   /^Failed to load resource/,
   // Paper asks for the phone's animation driver, which a browser lacks.
   /^Animated: `useNativeDriver` is not supported/,
+  // Chromium and model-viewer both remark on how slow 3D is without a graphics card.
+  /GPU stall due to ReadPixels/,
+  /^rAF timed out in updateSource/,
 ];
 
 /** Adds console warnings, errors and requests to other hosts to `problems`. */

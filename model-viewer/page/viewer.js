@@ -1,5 +1,6 @@
 // Shows the model that the app names. ../useModelPage.ts lists the messages, and is the other side.
 
+const THREE_QUARTER_VIEW = '45deg 65deg auto';
 const ZOOM_STEPS = 3;
 const EIGHTH_OF_A_TURN = Math.PI / 4;
 
@@ -20,7 +21,15 @@ function pointToBundledDecoders() {
   settings.meshoptDecoderLocation = 'enableMeshopt.js';
 }
 
+/** Without WebGL, the element draws nothing but still reports that the model loaded. */
+function requireWebGl() {
+  if (!document.createElement('canvas').getContext('webgl2')) {
+    throw new Error('WebGL 2 is not available.');
+  }
+}
+
 function show({ uri, label }) {
+  requireWebGl();
   pointToBundledDecoders();
   viewer = document.createElement('model-viewer');
   viewer.addEventListener('progress', event =>
@@ -29,6 +38,7 @@ function show({ uri, label }) {
   viewer.addEventListener('load', () => report({ type: 'load' }));
   viewer.addEventListener('error', () => report({ type: 'error' }));
   viewer.cameraControls = true;
+  viewer.cameraOrbit = THREE_QUARTER_VIEW;
   viewer.maxCameraOrbit = 'auto auto 200%';
   viewer.interactionPrompt = 'none';
   viewer.loading = 'eager';
@@ -44,7 +54,7 @@ function rotate() {
 }
 
 function reset() {
-  viewer.cameraOrbit = 'auto auto auto';
+  viewer.cameraOrbit = THREE_QUARTER_VIEW;
   viewer.cameraTarget = 'auto auto auto';
   viewer.fieldOfView = 'auto';
 }

@@ -1,10 +1,10 @@
-import { copyFile, DocumentDirectoryPath, MainBundlePath } from '@dr.pogodin/react-native-fs';
+import { copyFile, MainBundlePath } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
+import { absolutePathOf, fileUriOf } from '../filePaths';
 import { files } from '../files';
 
 const PAGE_FOLDER = 'model-viewer';
 const PAGE_FILE = `${PAGE_FOLDER}/index.html`;
-const filesFolder = `${DocumentDirectoryPath}/files`;
 
 export interface PageLocation {
   uri: string;
@@ -15,9 +15,8 @@ export interface PageLocation {
 /** The copy is made anew each time, so that an app update never leaves an old page in use. */
 async function copyPageBesideModels(): Promise<PageLocation> {
   await files.remove(PAGE_FOLDER);
-  await copyFile(`${MainBundlePath}/${PAGE_FOLDER}`, `${filesFolder}/${PAGE_FOLDER}`);
-  const readableFolderUri = `file://${encodeURI(filesFolder)}`;
-  return { uri: `${readableFolderUri}/${PAGE_FILE}`, readableFolderUri };
+  await copyFile(`${MainBundlePath}/${PAGE_FOLDER}`, absolutePathOf(PAGE_FOLDER));
+  return { uri: fileUriOf(PAGE_FILE), readableFolderUri: fileUriOf('') };
 }
 
 export async function preparePage(): Promise<PageLocation> {

@@ -1,20 +1,18 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { HeaderBand } from '../../components/HeaderBand';
 import { Loading } from '../../components/Loading';
 import { Page } from '../../components/Page';
 import { ProgressBar } from '../../components/ProgressBar';
-import { useMediaFile } from '../../hooks/useMediaFile';
 import type { ScreenProps } from '../../navigation/routes';
 import { Curtain } from './Curtain';
 import { ModelStage } from './ModelStage';
+import { useModelFile } from './useModelFile';
 
 export function ModelViewerScreen({ route }: ScreenProps<'ModelViewer'>) {
   const { title, modelFileId } = route.params;
   const { t } = useTranslation();
-  const file = useMediaFile({ id: modelFileId, size: 'full', mime: 'model/gltf-binary' });
-  const [attempt, setAttempt] = useState(1);
+  const { file, attempt, openAgain } = useModelFile(modelFileId);
 
   return (
     <Page>
@@ -25,7 +23,7 @@ export function ModelViewerScreen({ route }: ScreenProps<'ModelViewer'>) {
             key={attempt}
             uri={file.uri}
             label={t('modelViewer.modelOf', { title })}
-            onRetry={() => setAttempt(attempt + 1)}
+            onRetry={openAgain}
           />
         ) : (
           <Curtain>
