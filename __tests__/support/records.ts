@@ -1,4 +1,5 @@
 import type { ArchiveRecord } from '@lagan/domain/archive/record';
+import FormData from 'form-data';
 import { createAccount } from '../../dev/fake-api/accounts';
 import { createFakeApi } from '../../dev/fake-api/createFakeApi';
 import { createApi } from '../../src/services/api/Api';
@@ -20,8 +21,18 @@ export async function startArchive() {
   const { token } = await createAccount(api, { role: 'curator' });
   const curator = createApi(api.http, { token, onExpired: () => {} });
 
+  async function attach(record: ArchiveRecord, bytes: Buffer, caption = '') {
+    const form = new FormData();
+    form.append('recordId', record.id);
+    form.append('caption', caption);
+    form.append('file', bytes, 'file');
+    const headers = form.getHeaders({ authorization: `Bearer ${token}` });
+    await api.server.inject({ method: 'POST', url: '/v1/media', headers, body: form.getBuffer() });
+  }
+
   return {
     api,
+    attach,
     publish: (fields: object = {}) =>
       curator.send<ArchiveRecord>('POST', 'records', { ...wreckOffCadiz, ...fields }),
     change: (record: ArchiveRecord, fields: object) =>

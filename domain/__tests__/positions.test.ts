@@ -1,4 +1,4 @@
-import { formatPosition, readCoordinate, wrapLongitude } from '../positions';
+import { formatPosition, readCoordinate, readPosition, wrapLongitude } from '../positions';
 
 test.each([
   ['36.05', 36.05],
@@ -39,4 +39,22 @@ test.each([
   [12, 12],
 ])('the longitude %d wraps to %d', (lon, wrapped) => {
   expect(wrapLongitude(lon)).toBe(wrapped);
+});
+
+test.each([
+  '36.5, -6.3',
+  '36.5,-6.3',
+  '36.5 -6.3',
+  '36,5; -6,3',
+  '36,5 -6,3',
+  '36.5\t-6.3',
+  "36° 30' N 6° 18' W",
+  '36.5000° N, 6.3000° W',
+  'N 36 30 W 6 18',
+])('the pair "%s" reads as one position', typed => {
+  expect(readPosition(typed)).toEqual({ ok: true, value: { lat: 36.5, lon: -6.3 } });
+});
+
+test('one number with a decimal comma is not taken for a pair', () => {
+  expect(readPosition('36,5').ok).toBe(false);
 });

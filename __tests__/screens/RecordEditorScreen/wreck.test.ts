@@ -1,31 +1,24 @@
-import { screen } from '@testing-library/react-native';
-import { choose, fillIn, openTab, tap } from '../support/actions';
-import { openAs } from '../support/app';
-import { startArchive } from '../support/records';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { choose, fillIn, tap } from '../../support/actions';
+import { FIRST_ID, openEditor, publish, startRecord } from './editor';
 
-const FIRST_ID = '1';
-
-async function openEditor(...records: object[]) {
-  const archive = await startArchive();
-  const [record] = await Promise.all(records.map(archive.publish));
-  const { phone } = await openAs('curator', archive.api);
-  await openTab('Profile');
-  await tap('Curator editor');
-  return { ...archive, phone, record };
+function startWreck(fields: Record<string, string> = {}) {
+  return startRecord('wreck', { Latitude: '36.05', Longitude: '-4.75', ...fields });
 }
 
-async function startWreck(fields: Record<string, string> = {}) {
-  await tap('New wreck');
-  await fillIn({ Title: 'Mercedes', Latitude: '36.05', Longitude: '-4.75', ...fields });
-  await tap(/^Country:/);
-  await fillIn({ 'Search countries': 'spa' });
-  await choose('Spain');
-}
+test('a position can be picked on the map', async () => {
+  await openEditor();
+  await startWreck();
+  await tap('Pick on the map');
 
-async function publish() {
-  await tap('Publish');
-  await screen.findByText('Saved and published.');
-}
+  fireEvent.press(await screen.findByLabelText('Map to pick a position on'), {
+    lat: 36.1234567,
+    lon: -5,
+  });
+  await tap('Use this position');
+
+  expect(await screen.findByLabelText('Latitude')).toHaveDisplayValue('36.12346');
+});
 
 test('a saved draft shows in the list as a draft', async () => {
   await openEditor();
