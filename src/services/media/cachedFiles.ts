@@ -14,21 +14,25 @@ interface CachedFile extends StoredFile {
 
 export type CachedFiles = Awaited<ReturnType<typeof openCachedFiles>>;
 
-async function readFolder(files: FileStore, storage: Storage): Promise<CachedFile[]> {
+async function listOldestFirst(files: FileStore, storage: Storage): Promise<CachedFile[]> {
   const stored = await files.list(FOLDER);
   const lastUses = await storage.getMany(stored.map(file => pathOf(file.name)));
-  return stored.map(file => ({ ...file, lastUse: Number(lastUses[pathOf(file.name)] ?? 0) }));
+  return stored
+    .map(file => ({ ...file, lastUse: Number(lastUses[pathOf(file.name)] ?? 0) }))
+    .sort((a, b) => a.lastUse - b.lastUse);
 }
 
 /** A folder of bounded size, which makes room by dropping the least recently used files. */
 export async function openCachedFiles(files: FileStore, storage: Storage) {
-  const found = await readFolder(files, storage);
-  const filesByName = new Map(found.map(file => [file.name, file]));
-  let useCount = found.reduce((latest, file) => Math.max(latest, file.lastUse), 0);
+  const found = await listOldestFirst(files, storage);
+  // A Map keeps the order of insertion, so the least recently used file is always its first.
+  const filesByName = new Map<string, StoredFile>(found.map(file => [file.name, file]));
+  let useCount = found.at(-1)?.lastUse ?? 0;
 
   function noteUse(file: StoredFile) {
     useCount += 1;
-    filesByName.set(file.name, { ...file, lastUse: useCount });
+    filesByName.delete(file.name);
+    filesByName.set(file.name, file);
     // A full disk must not hide a picture that is here. It only makes the order less exact.
     storage.setMany({ [pathOf(file.name)]: String(useCount) }).catch(() => undefined);
   }
@@ -40,7 +44,7 @@ export async function openCachedFiles(files: FileStore, storage: Storage) {
   }
 
   function namesToEvict(bytesNeeded: number): string[] {
-    const oldestFirst = [...filesByName.values()].sort((a, b) => a.lastUse - b.lastUse);
+    const oldestFirst = [...filesByName.values()];
     let totalBytes = oldestFirst.reduce((sum, file) => sum + file.sizeBytes, bytesNeeded);
     const names = [];
     for (const file of oldestFirst) {
