@@ -1,6 +1,5 @@
 import type { RecordList } from '@lagan/domain/archive/listing';
-import type { ArchiveRecord } from '@lagan/domain/archive/record';
-import type { WreckContent } from '@lagan/domain/archive/wreck';
+import type { ArchiveRecord, RecordContent, RecordUpdate } from '@lagan/domain/archive/record';
 import { createAccount, type Role } from '../../../dev/fake-api/accounts';
 import type { TestApi } from '../support/describeApi';
 import { request } from '../support/request';
@@ -14,6 +13,20 @@ export const publishedWreck = {
   lon: -4.75,
   positionAccuracy: 'exact',
 } as const;
+
+export const pacificCrossing = [
+  { lat: 14.5, lon: 120.9 },
+  { lat: 16.8, lon: -99.9 },
+];
+
+const published = { countryCode: 'ES', status: 'published' };
+
+const samples = {
+  wreck: publishedWreck,
+  expedition: { ...published, title: 'Strait survey' },
+  trade: { ...published, title: 'Silk for silver' },
+  route: { ...published, title: 'Manila to Acapulco', points: pacificCrossing },
+};
 
 export const unknownPosition = { lat: null, lon: null, positionAccuracy: 'unknown' } as const;
 
@@ -29,26 +42,30 @@ export function archiveClient(getApi: () => TestApi, role: Role) {
     return request(getApi(), 'GET', `/v1/${path}`, { token });
   }
 
-  function post(fields: Partial<WreckContent> = {}) {
+  function post(fields: Partial<RecordContent> = {}) {
     return request(getApi(), 'POST', '/v1/records', {
       token,
-      body: { ...publishedWreck, ...fields },
+      body: { ...samples[fields.type ?? 'wreck'], ...fields },
     });
   }
 
-  function put(record: ArchiveRecord, changes: Partial<WreckContent>) {
+  function put(record: ArchiveRecord, changes: Partial<RecordUpdate>) {
     return request(getApi(), 'PUT', `/v1/records/${record.id}`, {
       token,
       body: { ...record, ...changes },
     });
   }
 
-  async function add(fields: Partial<WreckContent> = {}): Promise<ArchiveRecord> {
+  async function add(fields: Partial<RecordContent> = {}): Promise<ArchiveRecord> {
     const { status, body } = await post(fields);
     if (status !== 201) {
-      throw new Error(`The wreck was refused: ${JSON.stringify(body)}`);
+      throw new Error(`The record was refused: ${JSON.stringify(body)}`);
     }
     return body;
+  }
+
+  async function read(id: string): Promise<ArchiveRecord> {
+    return (await get(`records/${id}`)).body;
   }
 
   async function addTitles(titles: string[]) {
@@ -65,5 +82,5 @@ export function archiveClient(getApi: () => TestApi, role: Role) {
     return (await list(query)).items.map(item => item.title);
   }
 
-  return { get, post, put, add, addTitles, list, listTitles };
+  return { get, post, put, add, read, addTitles, list, listTitles };
 }

@@ -25,6 +25,8 @@ describeApi('the list of records', getApi => {
         lostYear: 1895,
         position: { lat: 36.05, lon: -4.75 },
         positionAccuracy: 'exact',
+        thumbnailId: null,
+        hasModel: false,
       },
     ]);
   });
