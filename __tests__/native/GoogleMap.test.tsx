@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Platform, Text } from 'react-native';
 import type { MapHandle, MapMarker, MapViewProps } from '../../src/device/MapView';
+import { routeLine } from '../../src/map/routeLine';
 import { GoogleMap } from '../../src/native/map/GoogleMap';
 import { nativeMap } from './libraries/reactNativeMaps';
 
@@ -173,6 +174,70 @@ describe('a marker', () => {
     fireEvent(screen.getByText('Picture'), 'layout');
 
     expect(screen.getByLabelText('Bucentaure')).toHaveProp('tracksViewChanges', false);
+  });
+});
+
+describe('a line', () => {
+  const route = { id: '1', title: 'Indies fleet', points: [cadiz, { lat: 23, lon: -82 }] };
+
+  function pressLine(onPress: () => void) {
+    const event = { stopPropagation: jest.fn() };
+    renderMap({ lines: [routeLine({ ...route, onPress })] });
+    fireEvent.press(screen.getByTestId('touch band'), event);
+    return event;
+  }
+
+  test('runs through its points', () => {
+    renderMap({ lines: [routeLine(route)] });
+
+    expect(screen.getByLabelText('Indies fleet')).toHaveProp('coordinates', [
+      googleCadiz,
+      { latitude: 23, longitude: -82 },
+    ]);
+  });
+
+  test('of one point is not drawn', () => {
+    renderMap({ lines: [routeLine({ ...route, points: [cadiz] })] });
+
+    expect(screen.queryByLabelText('Indies fleet')).toBeNull();
+  });
+
+  test('that acts is tappable across the width of a thumb', () => {
+    renderMap({ lines: [routeLine({ ...route, onPress: jest.fn() })] });
+
+    expect(screen.getByTestId('touch band').props).toMatchObject({
+      tappable: true,
+      strokeWidth: 48,
+    });
+  });
+
+  test('that does not act leaves presses to the map', () => {
+    renderMap({ lines: [routeLine(route)] });
+
+    expect(screen.queryByTestId('touch band')).toBeNull();
+  });
+
+  test('gets its press', () => {
+    const onPress = jest.fn();
+
+    pressLine(onPress);
+
+    expect(onPress).toHaveBeenCalledTimes(1);
+  });
+
+  test('keeps its press from bubbling up to the map', () => {
+    const event = pressLine(jest.fn());
+
+    expect(event.stopPropagation).toHaveBeenCalled();
+  });
+
+  test('has its press ignored when Android also sends it to the map', async () => {
+    const onPress = jest.fn();
+    renderMap({ onPress });
+
+    await emit('onPress', { nativeEvent: { action: 'polyline-press', coordinate: googleCadiz } });
+
+    expect(onPress).not.toHaveBeenCalled();
   });
 });
 

@@ -2,19 +2,19 @@ import { screen } from '@testing-library/react-native';
 import { choose, fillIn, openTab, tap, tick } from '../../support/actions';
 import { openAs } from '../../support/app';
 import { startArchive } from '../../support/records';
-import { expectMarkers, exploreWith, moveMap, offCadiz, offPorto } from './exploring';
-
-async function toggleFilters(...names: string[]) {
-  await tap('Filters');
-  for (const name of names) {
-    await tick(name);
-  }
-  await tap('Apply filters');
-}
+import {
+  expectMarkers,
+  exploreWith,
+  moveMap,
+  offCadiz,
+  offPorto,
+  toggleFilters,
+} from './exploring';
 
 async function publishSpanishWreckInEditor() {
   await openTab('Profile');
   await tap(/Curator editor/);
+  await tap('New record');
   await tap('New wreck');
   await fillIn({ Title: 'Reina Regente', Latitude: '36.05', Longitude: '-5.9' });
   await tap(/^Country/);
@@ -71,7 +71,7 @@ test('the sheet counts the matches before they are applied', async () => {
   await tap('Filters');
   await tick('Portugal');
 
-  expect(await screen.findByText('2 wrecks match')).toBeOnTheScreen();
+  expect(await screen.findByText('2 matches on the map')).toBeOnTheScreen();
 });
 
 test('the button is marked while filters are on', async () => {
@@ -94,7 +94,7 @@ test('a filter whose wrecks are all out of sight brings them into view', async (
 test('a filter that matches nothing can be cleared from its notice', async () => {
   await exploreWith(offCadiz);
   await toggleFilters('Routes');
-  await screen.findByText('No wrecks match these filters.');
+  await screen.findByText('Nothing on the map matches these filters.');
 
   await tap('Clear filters');
 

@@ -4,7 +4,7 @@ import { effects } from '../../../src/styles/theme';
 import { tap } from '../../support/actions';
 import { expectMarkers, exploreWith, offCadiz, offPorto } from './exploring';
 
-const myLocation = () => screen.getByRole('button', { name: 'My location' });
+const myLocation = () => screen.getByRole('button', { name: /^My location/ });
 
 async function refuseLocation() {
   const { phone } = await exploreWith(offCadiz);
@@ -21,10 +21,16 @@ test('Acceptance check 10: with location refused, the map loads and My location 
   await waitFor(() => expect(myLocation()).toHaveStyle(effects.disabled));
 });
 
+test('after a refusal, My location says so to screen readers', async () => {
+  await refuseLocation();
+
+  await waitFor(() => expect(myLocation()).toHaveAccessibleName('My location, permission refused'));
+});
+
 test('after a refusal, My location offers Settings', async () => {
   const phone = await refuseLocation();
 
-  await tap('My location');
+  await tap(/^My location/);
   await tap('Open Settings');
 
   expect(phone.permissions.hasOpenedSettings).toBe(true);

@@ -24,7 +24,7 @@ test('Retry loads the wrecks after a failure', async () => {
   await publish(offCadiz);
   api.failWith(500);
   await openAs('researcher', api);
-  await screen.findByText('Could not update the wrecks on the map.');
+  await screen.findByText('Could not update the map.');
 
   api.failWith(null);
   await tap('Retry');
@@ -66,7 +66,7 @@ describe('offline', () => {
 
     restart(phone);
 
-    expect(await screen.findByText(/Some wrecks are not on this phone yet/)).toBeVisible();
+    expect(await screen.findByText(/Some records are not on this phone yet/)).toBeVisible();
   });
 });
 

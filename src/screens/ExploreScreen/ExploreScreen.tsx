@@ -2,18 +2,21 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { ScreenStatusBar } from '../../components/ScreenStatusBar';
 import { FramedMap } from '../../map/FramedMap';
+import type { ScreenProps } from '../../navigation/routes';
 import { MyLocation } from './MyLocation';
 import { PinStatus } from './PinStatus';
 import { SearchResults } from './SearchResults';
 import { SelectionCard } from './SelectionCard';
+import { ShownRecord } from './ShownRecord';
 import { TopControls, useTopControlsHeight } from './TopControls';
 import { useExplore } from './useExplore';
 
-export function ExploreScreen() {
+export function ExploreScreen({ route }: ScreenProps<'Explore'>) {
   const { t } = useTranslation();
-  const { map, index, filter, search, selection, ...explore } = useExplore();
+  const { map, contents, loading, filter, search, selection, ...explore } = useExplore();
   const controlsHeight = useTopControlsHeight();
   const isSearching = search.trim() !== '';
+  const shownRecordId = route.params?.shownRecordId;
 
   function putEverythingAway() {
     Keyboard.dismiss();
@@ -31,13 +34,18 @@ export function ExploreScreen() {
           onPress={putEverythingAway}
           style={styles.fill}
         >
-          <PinStatus index={index} filter={filter} onFilterChange={explore.applyFilter} />
+          <PinStatus
+            contents={contents}
+            loading={loading}
+            filter={filter}
+            onFilterChange={explore.applyFilter}
+          />
         </FramedMap>
         <View style={[styles.bottom, { top: controlsHeight }]}>
           <MyLocation onFound={explore.zoomInOn} />
-          {selection.length > 0 && (
+          {selection && (
             <SelectionCard
-              pins={selection}
+              selection={selection}
               onOpen={explore.openRecord}
               onClose={explore.clearSelection}
               onHeightChange={explore.setCardHeight}
@@ -55,10 +63,11 @@ export function ExploreScreen() {
       <TopControls
         search={search}
         onSearchChange={explore.setSearch}
-        pages={index.pages}
+        contents={contents}
         filter={filter}
         onFilterChange={explore.applyFilter}
       />
+      {shownRecordId && <ShownRecord recordId={shownRecordId} onRead={explore.showRecord} />}
     </View>
   );
 }

@@ -10,21 +10,21 @@ import { FieldRow } from '../../components/form/FieldRow';
 import { TextField } from '../../components/form/TextField';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import type { IndexedPage } from '../../services/pins/indexedPage';
 import { noFilter, type MapFilter } from '../../services/pins/mapFilter';
+import type { MapContents } from '../../services/pins/matches';
 import { sizes, spacing } from '../../styles/spacing';
 import { filterFormSchema, typedFilter } from './filterForm';
 import { TypeChoices } from './TypeChoices';
 import { useMatchCount } from './useMatchCount';
 
 interface Props {
-  pages: IndexedPage[];
+  contents: MapContents;
   filter: MapFilter;
   onApply: (filter: MapFilter) => void;
   onClose: () => void;
 }
 
-export function FilterSheet({ pages, filter, onApply, onClose }: Props) {
+export function FilterSheet({ contents, filter, onApply, onClose }: Props) {
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm({
     defaultValues: typedFilter(filter),
@@ -34,7 +34,7 @@ export function FilterSheet({ pages, filter, onApply, onClose }: Props) {
   const countries = useController({ control, name: 'countryCodes' }).field;
   const typed = useWatch({ control });
   const draft = useMemo(() => filterFormSchema.safeParse(typed).data ?? null, [typed]);
-  const count = useMatchCount(pages, draft);
+  const count = useMatchCount(contents, draft);
 
   return (
     <Sheet isTall title={t('explore.filters.title')} onClose={onClose}>

@@ -56,7 +56,7 @@ export function MyLocation({ onFound }: { onFound: (position: Position) => void 
       <RoundButton
         icon={isRefused ? 'crosshairs-off' : 'crosshairs-gps'}
         color={locate.isRunning ? 'primary' : 'text'}
-        label={t('explore.location.button')}
+        label={t(isRefused ? 'explore.location.refusedButton' : 'explore.location.button')}
         onPress={pressWhen[permission.state]}
         style={[styles.button, isRefused && effects.disabled]}
       />

@@ -2,24 +2,26 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { Pill } from '../../components/Pill';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import type { usePinIndex } from '../../map/usePinIndex';
+import type { MapLoading } from '../../map/useMapContents';
 import { isFiltering, noFilter, type MapFilter } from '../../services/pins/mapFilter';
+import { matchesOf, type MapContents } from '../../services/pins/matches';
 import { useMatchCount } from './useMatchCount';
 
 interface Props {
-  index: ReturnType<typeof usePinIndex>;
+  contents: MapContents;
+  loading: MapLoading;
   filter: MapFilter;
   onFilterChange: (filter: MapFilter) => void;
 }
 
-/** Says why wrecks are missing from the map, if any are. */
-export function PinStatus({ index, filter, onFilterChange }: Props) {
+/** Says why records are missing from the map, if any are. */
+export function PinStatus({ contents, loading, filter, onFilterChange }: Props) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const matchCount = useMatchCount(index.pages, isFiltering(filter) ? filter : null);
+  const matchCount = useMatchCount(contents, isFiltering(filter) ? filter : null);
 
-  if (index.hasFailed && isOnline) {
-    const retry = { label: t('common.retry'), onPress: index.refresh };
+  if (loading.hasFailed && isOnline) {
+    const retry = { label: t('common.retry'), onPress: loading.retry };
     return (
       <Notice
         tone="error"
@@ -29,13 +31,13 @@ export function PinStatus({ index, filter, onFilterChange }: Props) {
       />
     );
   }
-  if (index.hasFailed && !index.isComplete) {
+  if (loading.hasFailed && !loading.isComplete) {
     return <Notice tone="caution" message={t('explore.pins.incomplete')} />;
   }
-  if (!index.isComplete) {
+  if (!loading.isComplete) {
     return <Pill icon="progress-download" label={t('explore.pins.loading')} />;
   }
-  if (index.pages.length === 0) {
+  if (contents.pages.length === 0 && matchesOf(contents, noFilter).features.length === 0) {
     return <Notice message={t('explore.pins.empty')} />;
   }
   if (matchCount === 0) {

@@ -1,28 +1,30 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { useBackButton } from '../../hooks/useBackButton';
-import type { Pin } from '../../services/pins/indexedPage';
+import { recordsIn, type Selection } from '../../services/pins/selection';
 import { colors } from '../../styles/colors';
 import { radius, spacing } from '../../styles/spacing';
 import { effects } from '../../styles/theme';
+import { RecordPreview } from './RecordPreview';
 import { SharedSpotList } from './SharedSpotList';
-import { WreckPreview } from './WreckPreview';
 
 interface Props {
-  pins: Pin[];
+  selection: Selection;
   onOpen: (recordId: string) => void;
   onClose: () => void;
   onHeightChange: (height: number) => void;
 }
 
-/** Previews one wreck, or lists several that share a spot. The map stays usable above it. */
-export function SelectionCard({ pins, onOpen, onClose, onHeightChange }: Props) {
+/** Previews one record, or lists several that share a spot. The map stays usable above it. */
+export function SelectionCard({ selection, onOpen, onClose, onHeightChange }: Props) {
   const { t } = useTranslation();
-  const [first] = pins;
-  const isList = pins.length > 1;
+  const records = useMemo(() => recordsIn(selection), [selection]);
+  const [first] = records;
+  const isList = records.length > 1;
   useBackButton(onClose, useIsFocused());
 
   return (
@@ -38,14 +40,16 @@ export function SelectionCard({ pins, onOpen, onClose, onHeightChange }: Props) 
           numberOfLines={2}
           style={styles.title}
         >
-          {isList ? t('explore.preview.sharedSpot', { count: pins.length }) : first.title}
+          {isList
+            ? t(`explore.preview.sharedSpot.${first.type}`, { count: records.length })
+            : first.title}
         </Text>
         <IconButton icon="close" label={t('common.close')} onPress={onClose} />
       </View>
       {isList ? (
-        <SharedSpotList key={first.id} pins={pins} onOpen={onOpen} />
+        <SharedSpotList key={first.id} records={records} onOpen={onOpen} />
       ) : (
-        <WreckPreview pin={first} onOpen={() => onOpen(first.id)} />
+        <RecordPreview record={first} selection={selection} onOpen={() => onOpen(first.id)} />
       )}
     </View>
   );

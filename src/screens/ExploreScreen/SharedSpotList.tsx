@@ -4,30 +4,31 @@ import { useMemo } from 'react';
 import { CardList } from '../../components/CardList';
 import { IconBadge } from '../../components/IconBadge';
 import { LinkRow } from '../../components/LinkRow';
-import type { Pin } from '../../services/pins/indexedPage';
+import { recordIcons } from '../../components/records/recordIcons';
+import type { MapRecord } from '../../services/pins/features';
 
 interface Props {
-  pins: Pin[];
+  records: MapRecord[];
   onOpen: (recordId: string) => void;
 }
 
-function sortedByTitle(pins: Pin[]): Pin[] {
+function sortedByTitle(records: MapRecord[]): MapRecord[] {
   const { compare } = new Intl.Collator('en');
-  return [...pins].sort((one, other) => compare(one.title, other.title));
+  return [...records].sort((one, other) => compare(one.title, other.title));
 }
 
-export function SharedSpotList({ pins, onOpen }: Props) {
-  const sorted = useMemo(() => sortedByTitle(pins), [pins]);
+export function SharedSpotList({ records, onOpen }: Props) {
+  const sorted = useMemo(() => sortedByTitle(records), [records]);
 
   return (
     <CardList
       data={sorted}
-      keyExtractor={pin => pin.id}
-      renderItem={({ item: { id, title, period, countryCode } }) => (
+      keyExtractor={record => record.id}
+      renderItem={({ item: { id, type, title, period, countryCode } }) => (
         <LinkRow
           title={title}
           detail={period ? formatPeriod(period) : countryName(countryCode)}
-          picture={<IconBadge name="anchor" />}
+          picture={<IconBadge name={recordIcons[type]} />}
           onPress={() => onOpen(id)}
         />
       )}

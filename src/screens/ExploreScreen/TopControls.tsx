@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RoundButton } from '../../components/RoundButton';
 import { SearchBox } from '../../components/SearchBox';
-import type { IndexedPage } from '../../services/pins/indexedPage';
 import { isFiltering, type MapFilter } from '../../services/pins/mapFilter';
+import type { MapContents } from '../../services/pins/matches';
 import { colors } from '../../styles/colors';
 import { radius, sizes, spacing } from '../../styles/spacing';
 import { effects } from '../../styles/theme';
@@ -14,7 +14,7 @@ import { FilterSheet } from './FilterSheet';
 interface Props {
   search: string;
   onSearchChange: (search: string) => void;
-  pages: IndexedPage[];
+  contents: MapContents;
   filter: MapFilter;
   onFilterChange: (filter: MapFilter) => void;
 }
@@ -24,7 +24,7 @@ export function useTopControlsHeight(): number {
   return useSafeAreaInsets().top + spacing.medium + sizes.touchTarget;
 }
 
-export function TopControls({ search, onSearchChange, pages, filter, onFilterChange }: Props) {
+export function TopControls({ search, onSearchChange, contents, filter, onFilterChange }: Props) {
   const { t } = useTranslation();
   const height = useTopControlsHeight();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -54,7 +54,7 @@ export function TopControls({ search, onSearchChange, pages, filter, onFilterCha
       </View>
       {isSheetOpen && (
         <FilterSheet
-          pages={pages}
+          contents={contents}
           filter={filter}
           onApply={apply}
           onClose={() => setIsSheetOpen(false)}

@@ -1,13 +1,18 @@
+import type { Position } from '@lagan/domain/positions';
 import { useEffect, useRef, useState } from 'react';
 import type { Camera, MapHandle, Viewport } from '../../device/MapView';
-import { cameraShowing } from '../../services/pins/cameras';
-import type { IndexedPage } from '../../services/pins/indexedPage';
+import { cameraAround, cameraShowingMatches } from '../../services/pins/cameras';
 import { noFilter, type MapFilter } from '../../services/pins/mapFilter';
-import { countPins } from '../../services/pins/pinQueries';
-import { areaWithin, wholeWorld } from '../../services/pins/world';
+import { isAnyInView, matchesOf, type MapContents } from '../../services/pins/matches';
+import type { Frame } from '../../services/pins/world';
 
 /** Western Europe, until there are pins to frame. */
-export const openingCamera: Camera = { center: { lat: 44, lon: -8 }, zoom: 3 };
+const openingCamera: Camera = { center: { lat: 44, lon: -8 }, zoom: 3 };
+
+const BAY_ZOOM = 10;
+
+// What a small phone has left between the banner and an open card.
+const FRAME_ABOVE_CARD: Frame = { width: 280, height: 140 };
 
 // Latitude is left out, because the map's padding shifts it too.
 function isOpeningView({ center, zoom }: Camera): boolean {
@@ -15,8 +20,14 @@ function isOpeningView({ center, zoom }: Camera): boolean {
   return degreesAway < 1 && Math.round(zoom) === openingCamera.zoom;
 }
 
+interface Scene {
+  contents: MapContents;
+  isComplete: boolean;
+  cardHeight: number;
+}
+
 /** Where the map looks. It is never stored, because it can come from the user's location. */
-export function useCamera(pages: IndexedPage[], cardHeight: number) {
+export function useCamera({ contents, isComplete, cardHeight }: Scene) {
   const mapRef = useRef<MapHandle>(null);
   const lastFlight = useRef<Camera | null>(null);
   const hasMoved = useRef(false);
@@ -26,6 +37,20 @@ export function useCamera(pages: IndexedPage[], cardHeight: number) {
     hasMoved.current = true;
     lastFlight.current = camera;
     mapRef.current?.flyTo(camera);
+  }
+
+  function centerOn(center: Position) {
+    flyTo({ center, zoom: viewport?.zoom ?? BAY_ZOOM });
+  }
+
+  function zoomInOn(center: Position) {
+    flyTo({ center, zoom: Math.max(viewport?.zoom ?? 0, BAY_ZOOM) });
+  }
+
+  /** With no positions, the map stays where it is. */
+  function frame(positions: Position[]) {
+    const here = viewport ?? openingCamera;
+    flyTo(positions.length > 0 ? cameraAround(positions, FRAME_ABOVE_CARD) : here);
   }
 
   function followViewport(reported: Viewport) {
@@ -38,13 +63,15 @@ export function useCamera(pages: IndexedPage[], cardHeight: number) {
   // The first pins to arrive are framed, unless the user has already gone somewhere else.
   useEffect(() => {
     if (!hasMoved.current) {
-      cameraShowing({ pages, filter: noFilter, area: wholeWorld }).then(camera => {
+      // Features can arrive before the pins, but are framed only if there turn out to be none.
+      const arrived = isComplete ? contents : { ...contents, features: [] };
+      cameraShowingMatches(matchesOf(arrived, noFilter)).then(camera => {
         if (camera && !hasMoved.current) {
           flyTo(camera);
         }
       });
     }
-  }, [pages]);
+  }, [contents, isComplete]);
 
   // A card is measured only after its flight has begun, so the flight is aimed again above it.
   useEffect(() => {
@@ -55,14 +82,16 @@ export function useCamera(pages: IndexedPage[], cardHeight: number) {
 
   /** Moves only if the filter leaves nothing in sight. */
   async function bringMatchesIntoView(filter: MapFilter) {
-    if (!viewport || (await countPins({ pages, filter, area: areaWithin(viewport.bounds) })) > 0) {
+    const matches = matchesOf(contents, filter);
+    if (!viewport || (await isAnyInView(matches, viewport))) {
       return;
     }
-    const camera = await cameraShowing({ pages, filter, area: wholeWorld });
+    const camera = await cameraShowingMatches(matches);
     if (camera) {
       flyTo(camera);
     }
   }
 
-  return { mapRef, viewport, followViewport, flyTo, bringMatchesIntoView };
+  const mapProps = { ref: mapRef, initialCamera: openingCamera, onViewportChange: followViewport };
+  return { mapProps, viewport, flyTo, centerOn, zoomInOn, frame, bringMatchesIntoView };
 }

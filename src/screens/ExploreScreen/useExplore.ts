@@ -1,31 +1,33 @@
 import type { RecordSummary } from '@lagan/domain/archive/listing';
-import { recordPeriod } from '@lagan/domain/archive/record';
+import type { ArchiveRecord } from '@lagan/domain/archive/record';
 import type { Position } from '@lagan/domain/positions';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { usePinIndex } from '../../map/usePinIndex';
-import { useWreckMarkers } from '../../map/useWreckMarkers';
+import { useMapContents } from '../../map/useMapContents';
 import { useAppNavigation } from '../../navigation/routes';
 import { cameraSplitting } from '../../services/pins/cameras';
 import type { Cluster } from '../../services/pins/clusters';
-import type { Pin } from '../../services/pins/indexedPage';
-import { noFilter, type MapFilter } from '../../services/pins/mapFilter';
+import { noFilter, passesFilter, type MapFilter } from '../../services/pins/mapFilter';
 import { listPins } from '../../services/pins/pinQueries';
-import { openingCamera, useCamera } from './useCamera';
+import {
+  noSelection,
+  pinsOf,
+  positionsIn,
+  recordsIn,
+  selectionOf,
+  type Selection,
+} from '../../services/pins/selection';
+import { useCamera } from './useCamera';
+import { useLayers } from './useLayers';
 import { useSelection } from './useSelection';
-
-const BAY_ZOOM = 10;
 
 export function useExplore() {
   const navigation = useAppNavigation();
-  const index = usePinIndex();
-  const { selection, select } = useSelection(index.pages);
+  const { contents, loading } = useMapContents();
+  const { selection, hasSelection, select } = useSelection(contents);
   const [measuredCardHeight, setCardHeight] = useState(0);
-  const cardHeight = selection.length > 0 ? measuredCardHeight : 0;
-  const { mapRef, viewport, followViewport, flyTo, bringMatchesIntoView } = useCamera(
-    index.pages,
-    cardHeight,
-  );
+  const cardHeight = hasSelection ? measuredCardHeight : 0;
+  const camera = useCamera({ contents, isComplete: loading.isComplete, cardHeight });
   const [filter, setFilter] = useState(noFilter);
   const [search, setSearch] = useState('');
 
@@ -33,68 +35,74 @@ export function useExplore() {
     navigation.push('RecordDetail', { recordId });
   }
 
-  function zoomInOn(center: Position) {
-    flyTo({ center, zoom: Math.max(viewport?.zoom ?? 0, BAY_ZOOM) });
-  }
-
-  // Centring keeps the pin from under the card that opens.
-  function preview(pins: Pin[]) {
-    select(pins);
-    flyTo({ center: pins[0].position, zoom: viewport?.zoom ?? BAY_ZOOM });
+  // Centring keeps the marker from under the card that opens.
+  function preview(picked: Partial<Selection>, position: Position) {
+    select(picked);
+    camera.centerOn(position);
   }
 
   async function openCluster(cluster: Cluster) {
-    const camera = await cameraSplitting(cluster);
-    if (camera) {
-      select([]);
-      flyTo(camera);
+    const closerView = await cameraSplitting(cluster);
+    if (closerView) {
+      select(noSelection);
+      camera.flyTo(closerView);
     } else {
-      preview(await listPins(cluster.members));
+      preview({ pins: await listPins(cluster.members) }, cluster.pin.position);
     }
   }
 
   function showSearchResult(record: RecordSummary) {
-    const { id, title, countryCode, position, positionAccuracy } = record;
     Keyboard.dismiss();
-    if (!position) {
-      openRecord(id);
+    if (!record.position) {
+      openRecord(record.id);
       return;
     }
-    const isApproximate = positionAccuracy === 'approximate';
-    select([{ id, title, countryCode, position, isApproximate, period: recordPeriod(record) }]);
+    select({ pins: pinsOf([record]) });
     setSearch('');
-    zoomInOn(position);
+    camera.zoomInOn(record.position);
+  }
+
+  function showRecord(record: ArchiveRecord) {
+    const shown = selectionOf(record);
+    if (!recordsIn(shown).every(each => passesFilter(filter, each))) {
+      setFilter(noFilter);
+    }
+    setSearch('');
+    select(shown);
+    camera.frame(positionsIn(shown));
   }
 
   function applyFilter(chosen: MapFilter) {
     setFilter(chosen);
     setSearch('');
-    select([]);
-    bringMatchesIntoView(chosen);
+    select(noSelection);
+    camera.bringMatchesIntoView(chosen);
   }
 
-  const markers = useWreckMarkers({
-    pages: index.pages,
+  const layers = useLayers({
+    contents,
     filter,
-    viewport,
-    selected: selection.length === 1 ? selection[0] : null,
-    onPinPress: pin => preview([pin]),
+    viewport: camera.viewport,
+    selection,
+    onPick: preview,
     onClusterPress: openCluster,
   });
 
   return {
-    map: { ref: mapRef, initialCamera: openingCamera, markers, onViewportChange: followViewport },
-    index,
+    map: { ...camera.mapProps, ...layers },
+    contents,
+    loading,
     filter,
     applyFilter,
     search,
     setSearch,
     showSearchResult,
-    selection,
-    clearSelection: () => select([]),
+    showRecord,
+    selection: hasSelection ? selection : null,
+    clearSelection: () => select(noSelection),
     cardHeight,
     setCardHeight,
     openRecord,
-    zoomInOn,
+    zoomInOn: camera.zoomInOn,
   };
 }

@@ -1,17 +1,14 @@
 import { useCallback } from 'react';
 import { useLatestResult } from '../../map/useLatestResult';
-import type { IndexedPage } from '../../services/pins/indexedPage';
 import type { MapFilter } from '../../services/pins/mapFilter';
-import { countPins } from '../../services/pins/pinQueries';
-import { wholeWorld } from '../../services/pins/world';
+import { countMatches, matchesOf, type MapContents } from '../../services/pins/matches';
 
-/** How many wrecks in the world pass a filter. Null with no filter, and until first counted. */
-export function useMatchCount(pages: IndexedPage[], filter: MapFilter | null): number | null {
+/** How many records a filter leaves on the map. Null with no filter, and until first counted. */
+export function useMatchCount(contents: MapContents, filter: MapFilter | null): number | null {
   return useLatestResult(
     useCallback(
-      async (signal: AbortSignal) =>
-        filter && countPins({ pages, filter, area: wholeWorld, signal }),
-      [pages, filter],
+      async (signal: AbortSignal) => filter && countMatches(matchesOf(contents, filter), signal),
+      [contents, filter],
     ),
   );
 }

@@ -68,6 +68,7 @@ export function queryOfBins(query: Omit<PinQuery, 'area'>, grid: Grid, bins: Bin
   return {
     pages: query.pages,
     filter: query.filter,
+    alsoIds: query.alsoIds,
     area: grid.area,
     where: (page, row, across, down) =>
       places.has(placeOf(across, down)) && (query.where?.(page, row, across, down) ?? true),

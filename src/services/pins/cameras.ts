@@ -2,6 +2,8 @@ import { boundsAround } from '@lagan/domain/geometry/bounds';
 import type { Position } from '@lagan/domain/positions';
 import type { Camera } from '../../device/MapView';
 import { clusterPins, type Cluster } from './clusters';
+import { positionsOf } from './features';
+import type { Matches } from './matches';
 import { extentOfPins, type PinQuery } from './pinQueries';
 import { areaWithin, cameraFitting, wholeWorld, type Frame } from './world';
 
@@ -46,4 +48,13 @@ export async function cameraShowing(query: PinQuery): Promise<Camera | null> {
   const clusters = await clusterPins(query, CONTINENT_ZOOM);
   const busiest = clusters.reduce((most, cluster) => (cluster.count > most.count ? cluster : most));
   return { center: busiest.pin.position, zoom: CONTINENT_ZOOM };
+}
+
+/** A view of the matching wrecks, or else of the first route or story. Null if nothing matches. */
+export async function cameraShowingMatches({ wrecks, features }: Matches): Promise<Camera | null> {
+  const viewOfWrecks = await cameraShowing(wrecks);
+  if (viewOfWrecks || features.length === 0) {
+    return viewOfWrecks;
+  }
+  return cameraAround(positionsOf(features[0]), PIN_FRAME);
 }

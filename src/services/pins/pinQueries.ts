@@ -16,6 +16,8 @@ type PinVisitor<Result = void> = (
 export interface PinQuery {
   pages: IndexedPage[];
   filter: MapFilter;
+  /** Wrecks that match whatever the filter says. */
+  alsoIds?: Set<number>;
   area: Area;
   /** A finer test, for the pins that are in the area and pass the filter. */
   where?: PinVisitor<boolean>;
@@ -24,9 +26,11 @@ export interface PinQuery {
 }
 
 // This runs for every pin on every move, so its tests are written out rather than called.
-function scanPage(page: IndexedPage, { filter, area, where }: PinQuery, visit: PinVisitor) {
-  const { x, y, countryCode, periodFrom, periodTo } = page;
+function scanPage(page: IndexedPage, query: PinQuery, visit: PinVisitor) {
+  const { filter, alsoIds, area, where } = query;
+  const { id, x, y, countryCode, periodFrom, periodTo } = page;
   const { left, top, width, height } = area;
+  const showsWrecks = showsType(filter, 'wreck');
   const countries = filter.countryCodes.length > 0 ? new Set(filter.countryCodes) : null;
   const needsDate = hasPeriod(filter);
   const from = filter.yearFrom ?? limits.earliestYear;
@@ -40,13 +44,12 @@ function scanPage(page: IndexedPage, { filter, area, where }: PinQuery, visit: P
     if (across >= width || down < 0 || down >= height) {
       continue;
     }
-    if (needsDate && (periodTo[row] === UNDATED || periodTo[row] < from || periodFrom[row] > to)) {
-      continue;
-    }
-    if (
-      (!countries || countries.has(countryCode[row])) &&
-      (!where || where(page, row, across, down))
-    ) {
+    const passes =
+      showsWrecks &&
+      (!needsDate ||
+        (periodTo[row] !== UNDATED && periodTo[row] >= from && periodFrom[row] <= to)) &&
+      (!countries || countries.has(countryCode[row]));
+    if ((passes || alsoIds?.has(id[row])) && (!where || where(page, row, across, down))) {
       visit(page, row, across, down);
     }
   }
@@ -54,7 +57,7 @@ function scanPage(page: IndexedPage, { filter, area, where }: PinQuery, visit: P
 
 /** Visits each matching pin, and lets the UI run between pages. */
 export async function scanPins(query: PinQuery, visit: PinVisitor): Promise<void> {
-  if (!showsType(query.filter, 'wreck')) {
+  if (!showsType(query.filter, 'wreck') && !query.alsoIds) {
     return;
   }
   const pace = createPacer();
