@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { HeaderBand } from '../../components/HeaderBand';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { MissingRecordPage } from '../../components/records/MissingRecordPage';
@@ -9,12 +11,15 @@ import { ScreenStatusBar } from '../../components/ScreenStatusBar';
 import { useRecord } from '../../hooks/useRecord';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { colors } from '../../styles/colors';
-import { spacing } from '../../styles/spacing';
+import { sizes, spacing } from '../../styles/spacing';
 import { Gallery } from './Gallery';
 import { HeaderImage } from './HeaderImage';
 import { RecordActions } from './RecordActions';
 import { RecordHeading } from './RecordHeading';
 import { RecordSections } from './RecordSections';
+
+// From here the round Back button would cover text, so a band takes its place.
+const BAND_FROM_OFFSET = sizes.headerImage - sizes.touchTarget - spacing.large;
 
 export function RecordDetailScreen({ route }: ScreenProps<'RecordDetail'>) {
   const { t } = useTranslation();
@@ -22,6 +27,7 @@ export function RecordDetailScreen({ route }: ScreenProps<'RecordDetail'>) {
   const insets = useSafeAreaInsets();
   const query = useRecord(route.params.recordId);
   const record = query.data;
+  const [isPastImage, setIsPastImage] = useState(false);
 
   if (!record) {
     return <MissingRecordPage query={query} />;
@@ -30,7 +36,10 @@ export function RecordDetailScreen({ route }: ScreenProps<'RecordDetail'>) {
     <Page>
       <ScreenStatusBar ground="dark" />
       <View style={[styles.statusBar, { height: insets.top }]} />
-      <ScrollView>
+      <ScrollView
+        scrollEventThrottle={50}
+        onScroll={event => setIsPastImage(event.nativeEvent.contentOffset.y > BAND_FROM_OFFSET)}
+      >
         <HeaderImage record={record} />
         <View style={styles.body}>
           <RecordHeading record={record} />
@@ -42,12 +51,18 @@ export function RecordDetailScreen({ route }: ScreenProps<'RecordDetail'>) {
           <RecordSections record={record} />
         </View>
       </ScrollView>
-      <RoundButton
-        icon="arrow-left"
-        label={t('common.back')}
-        onPress={navigation.goBack}
-        style={[styles.back, { top: insets.top + spacing.medium }]}
-      />
+      {isPastImage ? (
+        <View style={styles.band}>
+          <HeaderBand title={record.title} />
+        </View>
+      ) : (
+        <RoundButton
+          icon="arrow-left"
+          label={t('common.back')}
+          onPress={navigation.goBack}
+          style={[styles.back, { top: insets.top + spacing.medium }]}
+        />
+      )}
     </Page>
   );
 }
@@ -55,5 +70,6 @@ export function RecordDetailScreen({ route }: ScreenProps<'RecordDetail'>) {
 const styles = StyleSheet.create({
   statusBar: { backgroundColor: colors.primary },
   body: { gap: spacing.regular, padding: spacing.regular, paddingBottom: spacing.wide },
+  band: { position: 'absolute', top: 0, left: 0, right: 0 },
   back: { position: 'absolute', left: spacing.regular },
 });
