@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto';
+import type { MultipartFields, MultipartFile } from '@fastify/multipart';
+import { recordIdSchema } from '@lagan/domain/archive/commonFields';
+import { limits } from '@lagan/domain/limits';
+import { imageLabelSchema, mediaIdSchema } from '@lagan/domain/media';
+import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import { Refusal } from '../http/Refusal';
+import { incompleteUpload } from './refusals';
+
+// Far more than a form's fields and boundaries take.
+const roomForFieldsBytes = 16 * 1024;
+
+const formLimits = {
+  fieldSize: roomForFieldsBytes,
+  parts: 10,
+  // The parser cuts a file short at its limit, so it lets through the byte that gives one away.
+  fileSize: Math.max(...Object.values(limits.uploadBytes)) + 1,
+};
+
+const fieldsSchema = imageLabelSchema.extend({
+  id: mediaIdSchema.default(() => randomUUID()),
+  recordId: recordIdSchema,
+  position: z.coerce.number().int().min(0).max(limits.rowsInList).optional(),
+});
+
+export interface Upload extends z.infer<typeof fieldsSchema> {
+  content: AsyncIterable<Buffer>;
+  /** The least that the file can measure, going by the request's Content-Length. */
+  announcedBytes: number;
+}
+
+function readFields(parts: MultipartFields) {
+  const values = Object.values(parts)
+    .flat()
+    .filter(part => part?.type === 'field')
+    .map(field => [field.fieldname, field.value]);
+  const fields = fieldsSchema.safeParse(Object.fromEntries(values));
+  if (!fields.success) {
+    const [{ path, message }] = fields.error.issues;
+    const name = path.join('.');
+    throw new Refusal('invalid', `Send a valid ${name} before the file.`, { [name]: message });
+  }
+  return fields.data;
+}
+
+async function* contentOf({ file }: MultipartFile): AsyncIterable<Buffer> {
+  try {
+    yield* file;
+  } catch {
+    throw incompleteUpload();
+  }
+}
+
+/** Reads a multipart request as far as the start of its file. */
+export async function readUpload(request: FastifyRequest): Promise<Upload> {
+  const part = await request.file({ limits: formLimits }).catch(() => {
+    throw incompleteUpload();
+  });
+  if (part?.fieldname !== 'file') {
+    throw new Refusal('invalid', 'Send the file in a part named "file".');
+  }
+  return {
+    ...readFields(part.fields),
+    content: contentOf(part),
+    announcedBytes: Number(request.headers['content-length'] ?? 0) - roomForFieldsBytes,
+  };
+}

@@ -1,0 +1,41 @@
+import multipart from '@fastify/multipart';
+import { mediaFileSchema, mediaIdSchema, mediaSizeSchema } from '@lagan/domain/media';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import type { Backend } from '../Backend';
+import { discardUnreadBody } from '../http/discardUnreadBody';
+import { openMedia } from './downloads';
+import { readUpload } from './readUpload';
+import { toMediaFile } from './recordMedia';
+import { addUpload } from './uploads';
+
+const mediaParams = z.object({ id: mediaIdSchema });
+const mediaQuery = z.object({ size: mediaSizeSchema.default('full') });
+
+export const mediaRoutes: FastifyPluginAsyncZod<Backend> = async (server, backend) => {
+  await server.register(multipart);
+
+  server.post(
+    '/media',
+    {
+      config: { access: 'curator' },
+      schema: { response: { 201: mediaFileSchema } },
+      onSend: discardUnreadBody,
+    },
+    async (request, reply) => {
+      const media = await addUpload(backend, await readUpload(request), request.user);
+      return reply.code(201).send(toMediaFile(media));
+    },
+  );
+
+  server.get(
+    '/media/:id',
+    { schema: { params: mediaParams, querystring: mediaQuery }, compress: false },
+    async ({ params, query, user }, reply) => {
+      const { mime, sizeBytes, content } = await openMedia(backend, params.id, query.size, user);
+      // A cache must ask again each time, because the record may have been unpublished.
+      reply.header('cache-control', 'private, no-cache');
+      return reply.type(mime).header('content-length', sizeBytes).send(content);
+    },
+  );
+};
