@@ -1,7 +1,7 @@
 import type { Bounds } from '@lagan/domain/geometry/bounds';
 import { legsOf, longitudeNear, type Leg } from '@lagan/domain/geometry/longitudes';
 import type { Position } from '@lagan/domain/positions';
-import { positionAt, worldX, worldY } from './world';
+import { positionAt, WORLD_SIZE, worldX, worldY } from './world';
 
 /** Where a steady move is between two limits, as fractions of the move. */
 function stretchBetween(from: number, to: number, low: number, high: number) {
@@ -14,7 +14,7 @@ function stretchBetween(from: number, to: number, low: number, high: number) {
 }
 
 // A leg is straight on the Mercator map, so its height is measured in world units.
-function middleOfLegInView({ from, to }: Leg, bounds: Bounds): Position | null {
+function partInView({ from, to }: Leg, bounds: Bounds) {
   const halfWidth = (bounds.east - bounds.west) / 2;
   const viewLon = longitudeNear((from.lon + to.lon) / 2, bounds.west + halfWidth);
   const fromY = worldY(from.lat);
@@ -27,15 +27,23 @@ function middleOfLegInView({ from, to }: Leg, bounds: Bounds): Position | null {
   if (start > end) {
     return null;
   }
-  const middle = (start + end) / 2;
-  return positionAt(
-    worldX(from.lon + middle * (to.lon - from.lon)),
-    fromY + middle * (toY - fromY),
-  );
+  const halfway = (start + end) / 2;
+  const degreesAcross = to.lon - from.lon;
+  const unitsDown = toY - fromY;
+  return {
+    middle: positionAt(worldX(from.lon + halfway * degreesAcross), fromY + halfway * unitsDown),
+    length: (end - start) * Math.hypot((degreesAcross / 360) * WORLD_SIZE, unitsDown),
+  };
 }
 
-/** A position about halfway along the part of a path that is in view, or null if none is. */
+/**
+ * The middle of the longest straight part of a path that is in view, or null if no part is.
+ * That is mostly open sea, where no port covers it.
+ */
 export function middleInView(path: Position[], bounds: Bounds): Position | null {
-  const middles = legsOf(path).flatMap(leg => middleOfLegInView(leg, bounds) ?? []);
-  return middles[Math.floor(middles.length / 2)] ?? null;
+  const parts = legsOf(path).flatMap(leg => partInView(leg, bounds) ?? []);
+  if (parts.length === 0) {
+    return null;
+  }
+  return parts.reduce((longest, part) => (part.length > longest.length ? part : longest)).middle;
 }
