@@ -12,6 +12,10 @@ import { addBackground } from './http/background';
 import { createErrorHandler, refuseUnknownRoute } from './http/errors';
 import { healthRoutes } from './http/healthRoutes';
 import { loggerOptions, type LogStream } from './http/logging';
+import { mediaRoutes } from './media/routes';
+
+// A phone that loses its signal in mid-upload never says so.
+const longestSilenceMs = 5 * 60 * 1000;
 
 interface ServerOptions {
   /** Without one, nothing is logged. */
@@ -25,6 +29,7 @@ export function buildServer(backend: Backend, options: ServerOptions = {}): Fast
     logger: options.logStream && loggerOptions(options.logStream),
     trustProxy: options.trustProxy,
     bodyLimit: limits.requestBytes,
+    connectionTimeout: longestSilenceMs,
     frameworkErrors: handleError,
     // Fastify's own 503 has another shape than our errors, so late requests are served instead.
     return503OnClosing: false,
@@ -49,6 +54,7 @@ export function buildServer(backend: Backend, options: ServerOptions = {}): Fast
       api.register(healthRoutes, backend);
       api.register(accountRoutes, backend);
       api.register(archiveRoutes, backend);
+      api.register(mediaRoutes, backend);
     },
     { prefix: '/v1' },
   );

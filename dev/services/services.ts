@@ -31,7 +31,10 @@ export function apiLogFile(dataFolder: string): string {
   return path.join(dataFolder, 'api.log');
 }
 
-export function apiService(ports: Ports, { host, databaseUrl, dataFolder }: ApiOptions): Service {
+export function apiService(
+  ports: Pick<Ports, 'api' | 'smtp'>,
+  { host, databaseUrl, dataFolder }: ApiOptions,
+): Service {
   return {
     name: 'API',
     command: `node --import tsx server/main.ts > "${apiLogFile(dataFolder)}"`,

@@ -1,4 +1,5 @@
 import type { RouteRecord } from '@lagan/domain/archive/record';
+import { withLegMiddles } from '@lagan/domain/geometry/longitudes';
 import { formatPosition } from '@lagan/domain/positions';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
@@ -18,7 +19,7 @@ export function RouteSections({ route }: { route: RouteRecord }) {
         <Card>
           <MiniMap
             label={t('records.routeMap')}
-            framed={points}
+            framed={withLegMiddles(points)}
             markers={[]}
             lines={[routeLine(route)]}
           />

@@ -1,3 +1,4 @@
+import { withLegMiddles } from '@lagan/domain/geometry/longitudes';
 import type { Position } from '@lagan/domain/positions';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +29,7 @@ export function RoutePicker({ initial, onPick, onClose }: Props) {
 
   return (
     <MapSheet
-      framed={initial}
+      framed={withLegMiddles(initial)}
       markers={markers}
       lines={[routeLine({ id: 'picked', title: t('records.course'), points })]}
       caption={t('editor.route.tapToAdd')}
