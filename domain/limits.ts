@@ -41,6 +41,15 @@ export const limits = {
   imagesPerRecord: 60,
   mediaCacheBytes: 500 * megabyte,
 
+  caseTitleLength: 80,
+  caseDescriptionLength: 2_000,
+  noteLength: 10_000,
+  earlierVersions: 50,
+  casesInAccount: 1_000,
+  itemsInCase: { dossier: 1_000, note: 5_000 },
+  editsInBatch: 250,
+  editIdsInDelete: 20_000,
+
   searchLength: 100,
   searchResults: 50,
   listPageSize: 50,

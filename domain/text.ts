@@ -15,3 +15,11 @@ export function textSchema(maximumLength: number) {
 export function requiredTextSchema(maximumLength: number, messageWhenEmpty: string) {
   return textSchema(maximumLength).min(1, messageWhenEmpty);
 }
+
+const EXCERPT_LENGTH = 120;
+
+/** The start of a long text, on one line. */
+export function excerptOf(text: string): string {
+  const start = text.slice(0, EXCERPT_LENGTH).replace(unstorable, '').replace(/\s+/g, ' ');
+  return text.length > EXCERPT_LENGTH ? `${start}…` : start;
+}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../contexts/ConfirmContext';
 
 /** Asks before a form with changes is left. Returns the way to leave once it is saved. */
-export function useDiscardGuard(hasChanges: boolean): () => void {
+export function useDiscardGuard(hasChanges: boolean, onLeave?: () => void): () => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -12,6 +12,7 @@ export function useDiscardGuard(hasChanges: boolean): () => void {
 
   usePreventRemove(hasChanges, async ({ data }) => {
     if (isSaved.current || (await confirm(t('common.discard', { returnObjects: true })))) {
+      onLeave?.();
       navigation.dispatch(data.action);
     }
   });

@@ -5,3 +5,15 @@ import { useAccount } from '../contexts/AccountContext';
 export function useRecord(recordId: string) {
   return useQuery(useAccount().archive.recordQuery(recordId));
 }
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+/** For a row in a long list, which must not ask the server again each time it scrolls into view. */
+export function useKeptRecord(recordId: string | undefined) {
+  const { archive } = useAccount();
+  return useQuery({
+    ...archive.recordQuery(recordId ?? ''),
+    enabled: recordId !== undefined,
+    staleTime: DAY_MS,
+  });
+}

@@ -10,7 +10,13 @@ export function useSignOut(): () => Promise<void> {
   const confirm = useConfirm();
 
   return async () => {
-    if (await confirm(t('account.signOutQuestion', { returnObjects: true }))) {
+    const count = account.countUnsentWork();
+    const isConfirmed = await confirm({
+      title: t('account.signOutTitle'),
+      message: t('account.signOutMessage', { count }),
+      confirmLabel: t(count === 0 ? 'account.signOutNow' : 'account.signOutAnyway'),
+    });
+    if (isConfirmed) {
       await keeper.signOut(account);
     }
   };

@@ -7,18 +7,21 @@ import { explore } from './en/explore';
 import { media } from './en/media';
 import { modelViewer } from './en/modelViewer';
 import { profile } from './en/profile';
-import { research } from './en/research';
+import { attention, dossier, notes, research } from './en/research';
 
 const translation = {
   account,
   archive,
+  attention,
   common,
   countries,
+  dossier,
   editor,
   explore,
   failures,
   media,
   modelViewer,
+  notes,
   permissions,
   profile,
   records,

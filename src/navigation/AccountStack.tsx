@@ -3,6 +3,8 @@ import { useUser } from '../contexts/AccountContext';
 import { ModelViewerScreen } from '../screens/ModelViewerScreen/ModelViewerScreen';
 import { RecordEditorScreen } from '../screens/RecordEditorScreen/RecordEditorScreen';
 import { VerifyEmailScreen } from '../screens/VerifyEmailScreen/VerifyEmailScreen';
+import { CaseEditorScreen } from '../screens/CaseEditorScreen/CaseEditorScreen';
+import { NoteEditorScreen } from '../screens/NoteEditorScreen/NoteEditorScreen';
 import type { AccountRoutes } from './routes';
 import { stackOptions } from './stackOptions';
 import { Tabs } from './Tabs';
@@ -23,6 +25,8 @@ export function AccountStack() {
         options={{ gestureEnabled: false }}
       />
       <Stack.Screen name="RecordEditor" component={RecordEditorScreen} />
+      <Stack.Screen name="CaseEditor" component={CaseEditorScreen} />
+      <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
     </Stack.Navigator>
   );
 }

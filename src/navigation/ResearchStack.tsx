@@ -1,6 +1,8 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { RecordDetailScreen } from '../screens/RecordDetailScreen/RecordDetailScreen';
 import { ResearchScreen } from '../screens/ResearchScreen/ResearchScreen';
+import { CaseDetailScreen } from '../screens/CaseDetailScreen/CaseDetailScreen';
+import { NeedsAttentionScreen } from '../screens/NeedsAttentionScreen/NeedsAttentionScreen';
 import type { ResearchRoutes } from './routes';
 import { stackOptions } from './stackOptions';
 
@@ -11,6 +13,8 @@ export function ResearchStack() {
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="Research" component={ResearchScreen} />
       <Stack.Screen name="RecordDetail" component={RecordDetailScreen} />
+      <Stack.Screen name="CaseDetail" component={CaseDetailScreen} />
+      <Stack.Screen name="NeedsAttention" component={NeedsAttentionScreen} />
     </Stack.Navigator>
   );
 }

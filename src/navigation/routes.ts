@@ -17,7 +17,11 @@ type RecordRoutes = { RecordDetail: { recordId: string } };
 
 export type ExploreRoutes = RecordRoutes & { Explore: { shownRecordId?: string } | undefined };
 export type ArchiveRoutes = RecordRoutes & { Archive: undefined };
-export type ResearchRoutes = RecordRoutes & { Research: undefined };
+export type ResearchRoutes = RecordRoutes & {
+  Research: undefined;
+  CaseDetail: { caseId: string };
+  NeedsAttention: undefined;
+};
 export type ProfileRoutes = { Profile: undefined; CuratorRecords: undefined };
 
 export type TabRoutes = {
@@ -27,10 +31,15 @@ export type TabRoutes = {
   ProfileTab: NavigatorScreenParams<ProfileRoutes> | undefined;
 };
 
+/** A new item is given its id before its form opens. */
+type ItemParams = { caseId: string; itemId: string };
+
 /** Forms and viewers cover the tabs. */
 export type AccountRoutes = {
   VerifyEmail: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  CaseEditor: ItemParams;
+  NoteEditor: ItemParams;
   ModelViewer: { title: string; modelFileId: string };
   RecordEditor: { recordId: string } | { type: RecordType };
 };

@@ -30,6 +30,7 @@ export function TextField<Typed extends FieldValues, Valid>(props: Props<Typed, 
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const isPassword = kind === 'password' || kind === 'newPassword';
+  const isLong = kind === 'paragraphs' || kind === 'page';
 
   return (
     <Field label={label} hint={hint} problem={fieldState.error?.message}>
@@ -45,7 +46,11 @@ export function TextField<Typed extends FieldValues, Valid>(props: Props<Typed, 
           onBlur={() => setIsFocused(false)}
           onSubmitEditing={onSubmit && (() => onSubmit())}
           secureTextEntry={isPassword && !isRevealed}
-          style={[styles.input, kind === 'paragraphs' && styles.paragraphs]}
+          style={[
+            styles.input,
+            isLong && styles[kind],
+            isLong && isFocused && styles.aboveKeyboard,
+          ]}
         />
         {isPassword && (
           <IconButton
@@ -84,12 +89,10 @@ const styles = StyleSheet.create({
     fontSize: typography.body.fontSize,
     color: colors.text,
   },
+  paragraphs: { minHeight: sizes.textArea, verticalAlign: 'top' },
+  page: { minHeight: sizes.textArea * 2, verticalAlign: 'top' },
   // Past this height the field scrolls by itself, which keeps the caret above the keyboard.
-  paragraphs: {
-    minHeight: sizes.textArea,
-    maxHeight: sizes.textArea * 2,
-    verticalAlign: 'top',
-  },
+  aboveKeyboard: { maxHeight: sizes.textArea * 2 },
 });
 
 export const fieldBox = styles.box;

@@ -6,6 +6,7 @@ export const keyboards = {
   text: {},
   sentence: { multiline: true, submitBehavior: 'blurAndSubmit' },
   paragraphs: { multiline: true },
+  page: { multiline: true },
   email: { ...verbatim, inputMode: 'email', autoComplete: 'email' },
   password: { ...verbatim, autoComplete: 'current-password' },
   newPassword: { ...verbatim, autoComplete: 'new-password' },

@@ -10,26 +10,32 @@ import { Pill, PillRow } from '../Pill';
 import { Thumbnail } from '../Thumbnail';
 import { recordIcons } from './recordIcons';
 
+export function placeAndPeriod(record: RecordSummary): string {
+  const country = countryName(record.countryCode);
+  const period = recordPeriod(record);
+  return period ? `${country} · ${formatPeriod(period)}` : country;
+}
+
+export function RecordThumbnail({ record }: { record: RecordSummary }) {
+  const { thumbnailId } = record;
+  return (
+    <Thumbnail icon={recordIcons[record.type]}>
+      {thumbnailId !== null && <MediaImage key={thumbnailId} id={thumbnailId} size="thumbnail" />}
+    </Thumbnail>
+  );
+}
+
 export function RecordCard({ record, onPress }: { record: RecordSummary; onPress: () => void }) {
   const { t } = useTranslation();
   const uploads = useUploads(upload => upload.fields.recordId === record.id);
   const hasFailedUpload = uploads.some(upload => upload.status === 'failed');
-  const country = countryName(record.countryCode);
-  const period = recordPeriod(record);
-  const { thumbnailId } = record;
 
   return (
     <LinkRow
       title={record.title}
-      detail={period ? `${country} · ${formatPeriod(period)}` : country}
+      detail={placeAndPeriod(record)}
       onPress={onPress}
-      picture={
-        <Thumbnail icon={recordIcons[record.type]}>
-          {thumbnailId !== null && (
-            <MediaImage key={thumbnailId} id={thumbnailId} size="thumbnail" />
-          )}
-        </Thumbnail>
-      }
+      picture={<RecordThumbnail record={record} />}
     >
       <PillRow>
         {record.type === 'route' && <Pill label={t('records.types.route')} />}

@@ -9,11 +9,14 @@ export const account = {
   haveAccount: 'I already have an account',
   backToSignIn: 'Back to sign in',
   sessionEnded: 'Your session has ended. Sign in again to carry on.',
-  signOutQuestion: {
-    title: 'Sign out?',
-    message: 'What this account keeps on the phone for use offline will be removed.',
-    confirmLabel: 'Yes, sign out',
-  },
+  signOutTitle: 'Sign out?',
+  signOutMessage_zero: 'Your cases are safe on the server. Their copies leave this phone.',
+  signOutMessage_one:
+    '1 change is only on this phone, and signing out deletes it. Sync first to keep it.',
+  signOutMessage_other:
+    '{{count}} changes are only on this phone, and signing out deletes them. Sync first to keep them.',
+  signOutNow: 'Yes, sign out',
+  signOutAnyway: 'Sign out anyway',
   forgot: {
     title: 'Forgot password',
     introduction: 'Enter your email and we will send you a link to choose a new password.',

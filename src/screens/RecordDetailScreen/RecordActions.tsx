@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { useAppNavigation } from '../../navigation/routes';
+import { AddToDossierButton } from './AddToDossierButton';
 
 function hasPlace(record: ArchiveRecord): boolean {
   switch (record.type) {
@@ -32,6 +33,7 @@ export function RecordActions({ record }: { record: ArchiveRecord }) {
 
   return (
     <ButtonRow>
+      <AddToDossierButton recordId={id} />
       {modelFileId !== null && (
         <Button
           variant="outlined"

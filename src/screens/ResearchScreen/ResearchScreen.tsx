@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState';
 import { HeaderBand } from '../../components/HeaderBand';
-import { Page } from '../../components/Page';
+import { Page, PageBody } from '../../components/Page';
 import { VerificationReminder } from '../../components/VerificationReminder';
 import { useUser } from '../../contexts/AccountContext';
 import { useAppNavigation } from '../../navigation/routes';
+import { CaseList } from './CaseList';
 
 export function ResearchScreen() {
   const { t } = useTranslation();
@@ -15,13 +15,11 @@ export function ResearchScreen() {
     <Page>
       <HeaderBand isTabRoot title={t('research.title')} subtitle={t('research.subtitle')} />
       {emailVerified ? (
-        <EmptyState
-          icon="folder-search"
-          title={t('research.empty')}
-          message={t('research.emptyAdvice')}
-        />
+        <CaseList />
       ) : (
-        <VerificationReminder onVerify={() => navigation.navigate('VerifyEmail')} />
+        <PageBody>
+          <VerificationReminder onVerify={() => navigation.navigate('VerifyEmail')} />
+        </PageBody>
       )}
     </Page>
   );

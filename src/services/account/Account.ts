@@ -3,6 +3,10 @@ import type { Device } from '../../device/Device';
 import { createApi } from '../api/Api';
 import { createMediaApi } from '../api/MediaApi';
 import { createArchive } from '../archive/archive';
+import { createCaseBook } from '../cases/caseBook';
+import { keepDossierRecords } from '../cases/dossierCopies';
+import { openDrafts } from '../cases/drafts';
+import { startSyncing } from '../cases/syncSchedule';
 import { watchConnection } from '../connection';
 import { createMediaCache } from '../media/mediaCache';
 import { createUploadQueue } from '../media/uploadQueue';
@@ -22,7 +26,11 @@ export function openAccount(device: Device, { token, user }: Session, onExpired:
   const uploads = createUploadQueue({ mediaApi, storage, files, connection });
   const archive = createArchive({ api, storage, media });
   const pins = createPinIndex({ api, files });
+  const caseBook = createCaseBook({ api, storage, now: () => new Date() });
+  const drafts = openDrafts(storage);
 
+  const sync = startSyncing(caseBook, connection);
+  const stopKeepingRecords = keepDossierRecords(caseBook, archive.copies);
   const stopRefreshing = uploads.onArrival(() => archive.refresh());
   const stopCatchingUp = connection.onChance(archive.catchUp);
   archive.catchUp();
@@ -35,7 +43,22 @@ export function openAccount(device: Device, { token, user }: Session, onExpired:
     pins,
     media,
     uploads,
+    caseBook,
+    drafts,
+    sync,
+    /** How many things would be lost by erasing the account from this phone now. */
+    countUnsentWork(): number {
+      const { outbox, refused } = caseBook.state.getState();
+      return [
+        outbox,
+        refused,
+        drafts.state.getState().drafts,
+        uploads.state.getState().uploads,
+      ].flat().length;
+    },
     close() {
+      sync.stop();
+      stopKeepingRecords();
       stopRefreshing();
       stopCatchingUp();
       uploads.close();

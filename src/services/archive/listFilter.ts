@@ -2,6 +2,7 @@ import type { RecordType } from '@lagan/domain/archive/commonFields';
 import type { RecordQuery } from '@lagan/domain/archive/listing';
 import type { ArchiveRecord } from '@lagan/domain/archive/record';
 import { containsText } from '@lagan/domain/folding';
+import { withQuery } from '../api/withQuery';
 
 export interface ListFilter {
   types?: RecordType[];
@@ -11,17 +12,13 @@ export interface ListFilter {
 }
 
 export function listPath(filter: ListFilter, cursor: string): string {
-  const parameters = {
+  return withQuery('records', {
     type: filter.types?.join(),
     country: filter.countryCodes?.join(),
     q: filter.search,
     status: filter.status,
     cursor,
-  };
-  const pairs = Object.entries(parameters).flatMap(([name, value]) =>
-    value ? `${name}=${encodeURIComponent(value)}` : [],
-  );
-  return `records?${pairs.join('&')}`;
+  });
 }
 
 export function passesFilter(record: ArchiveRecord, filter: ListFilter): boolean {

@@ -76,5 +76,14 @@ export function createRecordCopies(queries: StoredQueries, { api, media }: CopyS
     }
   }
 
-  return { readAll, fetchNewest, followWithdrawals };
+  /** Fetches those of the records that have no copy yet. */
+  async function keep(ids: string[]) {
+    const missingIds = new Set(ids);
+    (await queries.storedKeys('record')).forEach(([, id]) => missingIds.delete(id));
+    for (const id of missingIds) {
+      await renew(id);
+    }
+  }
+
+  return { keep, readAll, fetchNewest, followWithdrawals };
 }

@@ -1,0 +1,64 @@
+import { limits } from '../limits';
+import { formatNumber } from '../numbers';
+import type { CaseContents } from './CaseContents';
+import { accepted, refused, type Decision } from './decision';
+import type { EditOf } from './edits';
+import { dossierItemIdOf, type CaseItem, type NewItem } from './items';
+import { withoutDeadLink } from './notes';
+
+const plurals = { dossier: 'dossier items', note: 'notes' };
+
+function requiredIdOf(item: NewItem, caseId: string): string {
+  switch (item.type) {
+    case 'case':
+      return caseId;
+    case 'dossier':
+      return dossierItemIdOf(caseId, item.recordId);
+    default:
+      return item.id;
+  }
+}
+
+function reasonToRefuse(contents: CaseContents, { item, caseId }: EditOf<'add'>): string | null {
+  const canReturn = item.type === 'dossier';
+  if (contents.wasDeleted(item.id) && !canReturn) {
+    return 'It has been deleted.';
+  }
+  if (item.type === 'case') {
+    return null;
+  }
+  if (!contents.findOf('case', caseId)) {
+    return 'Its case has been deleted.';
+  }
+  const cap = limits.itemsInCase[item.type];
+  return contents.countOf(item.type) >= cap
+    ? `A case holds at most ${formatNumber(cap)} ${plurals[item.type]}.`
+    : null;
+}
+
+function itemAddedBy(
+  contents: CaseContents,
+  { id, caseId, madeAt, item }: EditOf<'add'>,
+): CaseItem {
+  const fields = Object.keys(item).filter(field => field !== 'id' && field !== 'type');
+  const stamps = Object.fromEntries(fields.map(field => [field, { editId: id, madeAt }]));
+  const bookkeeping = { caseId, createdAt: madeAt, updatedAt: madeAt, stamps };
+
+  switch (item.type) {
+    case 'note':
+      return withoutDeadLink(contents, { ...item, ...bookkeeping, earlierVersions: [] });
+    default:
+      return { ...item, ...bookkeeping };
+  }
+}
+
+export function decideAdd(contents: CaseContents, edit: EditOf<'add'>): Decision {
+  if (edit.item.id !== requiredIdOf(edit.item, edit.caseId)) {
+    return refused('It does not belong to this case.');
+  }
+  if (contents.find(edit.item.id)) {
+    return accepted();
+  }
+  const reason = reasonToRefuse(contents, edit);
+  return reason ? refused(reason) : accepted({ saved: [itemAddedBy(contents, edit)] });
+}

@@ -1,0 +1,64 @@
+import type { CaseContents } from './CaseContents';
+import { workDeletedWith } from './decideDelete';
+import type { Intent } from './edits';
+import {
+  dossierItemIdOf,
+  type CaseItem,
+  type ChangedFields,
+  type NewItem,
+  type Note,
+  type NoteVersion,
+} from './items';
+
+export function adding(caseId: string, item: NewItem): Intent {
+  return { action: 'add', caseId, item };
+}
+
+export function addingToDossier(caseId: string, recordId: string): Intent {
+  return adding(caseId, { type: 'dossier', id: dossierItemIdOf(caseId, recordId), recordId });
+}
+
+/** Leaves out what is unchanged, so that another phone's change to those fields stands. */
+export function fieldsChangedFrom(item: CaseItem, fields: ChangedFields): ChangedFields {
+  const before: Record<string, unknown> = item;
+  const changed = Object.entries(fields).filter(
+    ([field, value]) => JSON.stringify(value) !== JSON.stringify(before[field]),
+  );
+  return { ...Object.fromEntries(changed), type: fields.type };
+}
+
+/** `item` is the item as it was when editing began. */
+export function updating(item: CaseItem, fields: ChangedFields): Intent {
+  const seen = Object.entries(item.stamps).map(([field, stamp]) => [field, stamp.editId]);
+  return {
+    action: 'update',
+    caseId: item.caseId,
+    itemId: item.id,
+    fields: fieldsChangedFrom(item, fields),
+    seen: Object.fromEntries(seen),
+  };
+}
+
+/** Claims to have seen nothing, so the text that it replaces is kept as an earlier version. */
+export function overriding(item: CaseItem, fields: ChangedFields): Intent {
+  return updating({ ...item, stamps: {} }, fields);
+}
+
+export function deleting(contents: CaseContents, item: CaseItem): Intent {
+  const seenEditIds = workDeletedWith(contents, item);
+  return { action: 'delete', caseId: item.caseId, itemId: item.id, seenEditIds };
+}
+
+export function dismissing(note: Note, version: NoteVersion): Intent {
+  return {
+    action: 'dismissVersion',
+    caseId: note.caseId,
+    itemId: note.id,
+    versionEditId: version.editId,
+  };
+}
+
+/** Swaps the version with the text that shows now, so that neither is lost. */
+export function restoring(note: Note, version: NoteVersion): Intent {
+  return updating({ ...note, stamps: { body: version } }, { type: 'note', body: version.body });
+}

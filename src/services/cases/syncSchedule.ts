@@ -1,0 +1,64 @@
+import { createStore } from 'zustand/vanilla';
+import type { Connection } from '../connection';
+import type { CaseBook } from './caseBook';
+
+const FIRST_RETRY_MS = 2_000;
+const LONGEST_RETRY_MS = 120_000;
+
+/** Syncs at once, after each edit and at each fresh chance, and backs off while that fails. */
+export function startSyncing(book: CaseBook, connection: Connection) {
+  const state = createStore<{ error: unknown }>(() => ({ error: null }));
+  let latest = Promise.resolve();
+  let isQueued = false;
+  let isStopped = false;
+  let retryDelay = FIRST_RETRY_MS;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  async function attempt() {
+    isQueued = false;
+    clearTimeout(retryTimer);
+    if (isStopped) {
+      return;
+    }
+    try {
+      await book.sync();
+      retryDelay = FIRST_RETRY_MS;
+      state.setState({ error: null });
+    } catch (error) {
+      state.setState({ error });
+      // With no signal, the reconnect is the next chance.
+      if (!isStopped && connection.state.getState().isOnline) {
+        retryTimer = setTimeout(now, retryDelay);
+        retryDelay = Math.min(retryDelay * 2, LONGEST_RETRY_MS);
+      }
+    }
+  }
+
+  /** A sync under way may have missed the newest edit, so one more can wait behind it. */
+  function now(): Promise<void> {
+    if (!isQueued) {
+      isQueued = true;
+      latest = latest.then(attempt);
+    }
+    return latest;
+  }
+
+  const stopOnChance = connection.onChance(now);
+  const stopOnEdit = book.state.subscribe((current, before) => {
+    if (before.isLoaded && current.outbox.length > before.outbox.length) {
+      now();
+    }
+  });
+  now();
+
+  return {
+    state,
+    now,
+    stop() {
+      isStopped = true;
+      clearTimeout(retryTimer);
+      stopOnChance();
+      stopOnEdit();
+    },
+  };
+}
