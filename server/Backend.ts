@@ -1,6 +1,7 @@
 import type { AccountStore } from './accounts/AccountStore';
 import type { PasswordHasher } from './accounts/passwordHasher';
 import type { RecordStore } from './archive/RecordStore';
+import type { CaseStore } from './cases/CaseStore';
 import type { Clock } from './clock';
 import type { Mailer } from './mail/Mailer';
 import type { FileStore } from './media/FileStore';
@@ -12,6 +13,7 @@ export interface Backend {
   accounts: AccountStore;
   counters: CounterStore;
   records: RecordStore;
+  cases: CaseStore;
   media: MediaStore;
   files: FileStore;
   passwords: PasswordHasher;

@@ -7,6 +7,7 @@ import { linkPageRoutes } from './accounts/pages/routes';
 import { accountRoutes } from './accounts/routes';
 import { archiveRoutes } from './archive/routes';
 import type { Backend } from './Backend';
+import { caseRoutes } from './cases/routes';
 import { enforceAccess } from './http/access';
 import { addBackground } from './http/background';
 import { createErrorHandler, refuseUnknownRoute } from './http/errors';
@@ -54,6 +55,7 @@ export function buildServer(backend: Backend, options: ServerOptions = {}): Fast
       api.register(healthRoutes, backend);
       api.register(accountRoutes, backend);
       api.register(archiveRoutes, backend);
+      api.register(caseRoutes, backend);
       api.register(mediaRoutes, backend);
     },
     { prefix: '/v1' },

@@ -2,6 +2,7 @@ import { createPasswordHasher } from './accounts/passwordHasher';
 import { createPostgresAccountStore } from './accounts/postgresAccountStore';
 import { createPostgresRecordStore } from './archive/postgresRecordStore';
 import type { Backend } from './Backend';
+import { createPostgresCaseStore } from './cases/postgresCaseStore';
 import { isAnswering } from './db/connect';
 import type { Database } from './db/Database';
 import { createPostgresMediaStore } from './media/postgresMediaStore';
@@ -16,6 +17,7 @@ export function createPostgresBackend(
     accounts: createPostgresAccountStore(database),
     counters: createPostgresCounterStore(database),
     records: createPostgresRecordStore(database),
+    cases: createPostgresCaseStore(database),
     media: createPostgresMediaStore(database),
     passwords: createPasswordHasher(),
     checkHealth: () => isAnswering(database),

@@ -5,6 +5,7 @@ import type { FastifyInstance } from 'fastify';
 import { createFakeNetwork, type FakeNetwork } from './fakeNetwork';
 import { createFakeSurroundings, type FakeClock } from './fakeSurroundings';
 import { createMemoryAccountStore } from './memoryAccountStore';
+import { createMemoryCaseStore } from './memoryCaseStore';
 import { createMemoryCounterStore } from './memoryCounterStore';
 import { createMemoryFileStore } from './memoryFileStore';
 import { createMemoryMediaStore } from './memoryMediaStore';
@@ -30,6 +31,7 @@ export async function createFakeApi(): Promise<FakeApi> {
     accounts: createMemoryAccountStore(),
     counters: createMemoryCounterStore(),
     records: createMemoryRecordStore(),
+    cases: createMemoryCaseStore(),
     media: createMemoryMediaStore(),
     files: createMemoryFileStore(surroundings.clock),
     checkHealth: async () => true,

@@ -3,11 +3,13 @@ import type { Database } from './Database';
 import * as accounts from './migrations/001-accounts';
 import * as archive from './migrations/002-archive';
 import * as media from './migrations/003-media';
+import * as cases from './migrations/004-cases';
 
 const migrations: Record<string, Migration> = {
   '001-accounts': accounts,
   '002-archive': archive,
   '003-media': media,
+  '004-cases': cases,
 };
 
 /** Kysely holds a lock meanwhile, so several servers may start at once. */

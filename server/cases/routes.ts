@@ -1,0 +1,27 @@
+import {
+  changesQuerySchema,
+  changesSchema,
+  editAnswersSchema,
+  editBatchSchema,
+} from '@lagan/domain/cases/sync';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import type { Backend } from '../Backend';
+import { applyEdits } from './applyEdits';
+import { listChanges } from './listChanges';
+
+export const caseRoutes: FastifyPluginAsyncZod<Backend> = async (server, backend) => {
+  server.post(
+    '/cases/edits',
+    {
+      config: { access: 'verified' },
+      schema: { body: editBatchSchema, response: { 200: editAnswersSchema } },
+    },
+    request => applyEdits(backend, request.user.id, request.body),
+  );
+
+  server.get(
+    '/cases/changes',
+    { schema: { querystring: changesQuerySchema, response: { 200: changesSchema } } },
+    request => listChanges(backend, request.user.id, request.query),
+  );
+};
