@@ -1,8 +1,9 @@
 import type { Changes, ChangesQuery } from '@lagan/domain/cases/sync';
-import { limits } from '@lagan/domain/limits';
 import type { Backend } from '../Backend';
 import type { CaseReader } from './CaseStore';
 import { requireKnownRevision } from './revisions';
+
+export const entriesInPage = 250;
 
 /** A page runs on to the end of a revision, since a cursor cannot point inside one. */
 async function readPage(reader: CaseReader, since: number): Promise<Omit<Changes, 'isFromStart'>> {
@@ -11,7 +12,7 @@ async function readPage(reader: CaseReader, since: number): Promise<Omit<Changes
     return { items: [], deleted: [], cursor: latest?.token ?? null, hasMore: false };
   }
 
-  const end = (await reader.findRevisionReaching(limits.changesInPage, since)) ?? latest;
+  const end = (await reader.findRevisionReaching(entriesInPage, since)) ?? latest;
   const entries = await reader.listChanged(since, end.number);
   return {
     items: entries.flatMap(({ item }) => item ?? []),

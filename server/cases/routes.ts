@@ -6,10 +6,13 @@ import {
 } from '@lagan/domain/cases/sync';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import type { Backend } from '../Backend';
+import { forbidCaching } from '../http/forbidCaching';
 import { applyEdits } from './applyEdits';
 import { listChanges } from './listChanges';
 
 export const caseRoutes: FastifyPluginAsyncZod<Backend> = async (server, backend) => {
+  server.addHook('onRequest', forbidCaching);
+
   server.post(
     '/cases/edits',
     {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { limits } from '@lagan/domain/limits';
+import { entriesInPage } from '../../cases/listChanges';
 import { describeApi } from '../support/describeApi';
 import { addCase, addCases, addNote, caseClient, caseId, noteId, remove } from './caseClient';
 
@@ -58,7 +58,7 @@ describeApi('pulling changes', getApi => {
   });
 
   describe('with three revisions that each nearly fill a page', () => {
-    const revisionSize = limits.changesInPage - 1;
+    const revisionSize = entriesInPage - 1;
 
     beforeEach(() => ada.sendInBatches(addCases(3 * revisionSize), revisionSize));
 
