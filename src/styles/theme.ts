@@ -1,7 +1,6 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
 import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
 import { colors } from './colors';
-import { radius } from './spacing';
 import { fonts } from './typography';
 
 export const effects = {
@@ -14,7 +13,6 @@ export const durations = { transition: 200 } as const;
 
 export const paperTheme: MD3Theme = {
   ...MD3LightTheme,
-  roundness: radius.control,
   fonts: configureFonts({
     config: { fontFamily: fonts.regular, fontWeight: 'normal', letterSpacing: 0 },
   }),
@@ -40,6 +38,14 @@ export const paperTheme: MD3Theme = {
     inversePrimary: colors.water,
     error: colors.error,
     backdrop: colors.scrim,
+    elevation: {
+      level0: 'transparent',
+      level1: colors.page,
+      level2: colors.page,
+      level3: colors.page,
+      level4: colors.page,
+      level5: colors.page,
+    },
   },
 };
 
