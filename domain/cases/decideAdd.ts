@@ -6,6 +6,8 @@ import type { EditOf } from './edits';
 import { dossierItemIdOf, type CaseItem, type NewItem } from './items';
 import { withoutDeadLink } from './notes';
 
+export const ALREADY_DELETED = 'It has been deleted.';
+
 const plurals = { dossier: 'dossier items', note: 'notes' };
 
 function requiredIdOf(item: NewItem, caseId: string): string {
@@ -22,7 +24,7 @@ function requiredIdOf(item: NewItem, caseId: string): string {
 function reasonToRefuse(contents: CaseContents, { item, caseId }: EditOf<'add'>): string | null {
   const canReturn = item.type === 'dossier';
   if (contents.wasDeleted(item.id) && !canReturn) {
-    return 'It has been deleted.';
+    return ALREADY_DELETED;
   }
   if (item.type === 'case') {
     return null;

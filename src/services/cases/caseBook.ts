@@ -39,7 +39,7 @@ export function createCaseBook({ storage, ...link }: ServerLink & { storage: Sto
   async function loadOnce() {
     if (!state.getState().isLoaded) {
       const { entries, outbox, refused, mark } = await stored.load();
-      show({ confirmed: withEntries(new Map(), entries), outbox, refused, mark });
+      await show({ confirmed: await withEntries(new Map(), entries), outbox, refused, mark });
     }
   }
 
@@ -51,8 +51,8 @@ export function createCaseBook({ storage, ...link }: ServerLink & { storage: Sto
     });
   }
 
-  function show(next: Omit<CaseBookState, 'isLoaded' | 'cases'>) {
-    const { cases } = withEdits(
+  async function show(next: Omit<CaseBookState, 'isLoaded' | 'cases'>) {
+    const { cases } = await withEdits(
       next.confirmed,
       next.outbox.map(({ edit }) => edit),
     );
@@ -62,7 +62,7 @@ export function createCaseBook({ storage, ...link }: ServerLink & { storage: Sto
   function finishSync(answered: QueuedEdit[], result: Exchange) {
     return inTurn(async before => {
       const lost = result.isFromStart
-        ? findLostWork(before.confirmed, result.entries)
+        ? await findLostWork(before.confirmed, result.entries)
         : { entries: [], refused: [] };
       const entries = [...result.entries, ...lost.entries];
       const refused = [...lost.refused, ...result.refused];
@@ -70,9 +70,9 @@ export function createCaseBook({ storage, ...link }: ServerLink & { storage: Sto
       const mark = { cursor: result.cursor, lastAnswered };
 
       await stored.finishSync({ mark, entries, refused, answered });
-      show({
+      await show({
         mark,
-        confirmed: withEntries(before.confirmed, entries),
+        confirmed: await withEntries(before.confirmed, entries),
         outbox: before.outbox.filter(({ number }) => number > lastAnswered),
         refused: [...before.refused, ...refused],
       });
@@ -88,7 +88,7 @@ export function createCaseBook({ storage, ...link }: ServerLink & { storage: Sto
       inTurn(async before => {
         const madeAt = link.now().toISOString();
         const edits = intents.map(intent => editSchema.parse({ ...intent, id: uuid(), madeAt }));
-        const { cases, refusals } = withEdits(before.cases, edits);
+        const { cases, refusals } = await withEdits(before.cases, edits);
         if (refusals.length > 0) {
           throw new ApiError('refused', { code: 'conflict', message: refusals[0] });
         }

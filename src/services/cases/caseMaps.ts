@@ -2,6 +2,7 @@ import { CaseContents } from '@lagan/domain/cases/CaseContents';
 import { decideEdit } from '@lagan/domain/cases/decideEdit';
 import type { Edit } from '@lagan/domain/cases/edits';
 import type { CaseItem } from '@lagan/domain/cases/items';
+import { forEachPaced } from './forEachPaced';
 
 /** Cases by id. A change gives a new map, in which only the changed cases are new objects. */
 export type CaseMap = ReadonlyMap<string, CaseContents>;
@@ -28,23 +29,26 @@ function startChanging(cases: CaseMap) {
   return { changed, contentsOf };
 }
 
-export function withEntries(cases: CaseMap, entries: ItemEntry[]): CaseMap {
+export async function withEntries(cases: CaseMap, entries: ItemEntry[]): Promise<CaseMap> {
   const { changed, contentsOf } = startChanging(cases);
-  for (const { caseId, id, item } of entries) {
+  await forEachPaced(entries, ({ caseId, id, item }) => {
     if (item) {
       contentsOf(caseId).apply({ saved: [item], deletedIds: [] });
     } else {
       contentsOf(caseId).forget(id);
     }
-  }
+  });
   return changed;
 }
 
 /** Unsent edits win every conflict here. Only the server can compare two phones' clocks. */
-export function withEdits(cases: CaseMap, edits: Edit[]): { cases: CaseMap; refusals: string[] } {
+export async function withEdits(
+  cases: CaseMap,
+  edits: Edit[],
+): Promise<{ cases: CaseMap; refusals: string[] }> {
   const { changed, contentsOf } = startChanging(cases);
   const refusals: string[] = [];
-  for (const edit of edits) {
+  await forEachPaced(edits, edit => {
     const contents = contentsOf(edit.caseId);
     const decision = decideEdit(contents, edit, () => true);
     if (decision.ok) {
@@ -52,6 +56,6 @@ export function withEdits(cases: CaseMap, edits: Edit[]): { cases: CaseMap; refu
     } else {
       refusals.push(decision.reason);
     }
-  }
+  });
   return { cases: changed, refusals };
 }

@@ -2,6 +2,7 @@ import type { Edit } from '@lagan/domain/cases/edits';
 import type { Storage } from '../../device/storage';
 import { readAllUnder } from '../readAllUnder';
 import type { ItemEntry } from './caseMaps';
+import { forEachPaced } from './forEachPaced';
 
 export interface QueuedEdit {
   /** Rises for ever, so that an answered edit can be told from a new one. */
@@ -28,10 +29,12 @@ const REFUSED = 'cases/refused/';
 const keyOf = ({ caseId, id }: ItemEntry) => `${ITEMS}${caseId}/${id}`;
 
 export function createCaseStorage(storage: Storage) {
-  function write(entries: [key: string, value: object][]) {
-    return storage.setMany(
-      Object.fromEntries(entries.map(([key, value]) => [key, JSON.stringify(value)])),
-    );
+  async function write(entries: [key: string, value: object][]) {
+    const texts: Record<string, string> = {};
+    await forEachPaced(entries, ([key, value]) => {
+      texts[key] = JSON.stringify(value);
+    });
+    await storage.setMany(texts);
   }
 
   // Answered edits and deletion markers count for nothing once they are stored, so this may fail.

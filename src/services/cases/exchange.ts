@@ -2,6 +2,7 @@ import type { Edit } from '@lagan/domain/cases/edits';
 import type { Changes, EditAnswers, EditBatch } from '@lagan/domain/cases/sync';
 import { limits } from '@lagan/domain/limits';
 import type { Api } from '../api/Api';
+import { ApiError } from '../api/ApiError';
 import { withQuery } from '../api/withQuery';
 import type { ItemEntry } from './caseMaps';
 import type { RefusedEdit } from './caseStorage';
@@ -43,6 +44,10 @@ async function send({ api, now }: ServerLink, edits: Edit[]) {
     const body: EditBatch = { sentAt: now().toISOString(), after, edits: batch };
     const { answers, cursor } = await api.send<EditAnswers>('POST', 'cases/edits', body);
     answers.forEach(({ editId, refusal }) => refusals.set(editId, refusal));
+    // An edit leaves the outbox only on the server's word about it.
+    if (batch.some(edit => !refusals.has(edit.id))) {
+      throw new ApiError('failed');
+    }
     after = cursor;
   }
   const refused = edits.flatMap(edit => {

@@ -3,6 +3,7 @@ import { newItemSchema, type CaseItem } from '@lagan/domain/cases/items';
 import { v4 as uuid } from 'uuid';
 import { withEntries, type CaseMap, type ItemEntry } from './caseMaps';
 import type { RefusedEdit } from './caseStorage';
+import { forEachPaced } from './forEachPaced';
 
 const REASON = 'The server was restored from a backup. Only this phone still has this.';
 
@@ -25,19 +26,21 @@ function asRefusedAdd(item: CaseItem): RefusedEdit {
 }
 
 /** Compares what the phone holds with everything that a restored server holds. */
-export function findLostWork(held: CaseMap, everything: ItemEntry[]) {
-  const onServer = withEntries(new Map(), everything);
-  const serverCopyOf = (item: CaseItem) => onServer.get(item.caseId)?.find(item.id);
+export async function findLostWork(held: CaseMap, everything: ItemEntry[]) {
+  const onServer = await withEntries(new Map(), everything);
   const heldItems = [...held.values()].flatMap(contents => contents.all());
+  const refused: RefusedEdit[] = [];
+  const entries: ItemEntry[] = [];
 
-  const lost = heldItems
-    .flatMap(versionsOf)
-    .filter(item => !versionsOf(serverCopyOf(item)).map(contentOf).includes(contentOf(item)));
-
-  const missing = heldItems.filter(item => !serverCopyOf(item));
-
-  return {
-    refused: lost.map(asRefusedAdd),
-    entries: missing.map(({ caseId, id }) => ({ caseId, id, item: null })),
-  };
+  await forEachPaced(heldItems, item => {
+    const { caseId, id } = item;
+    const serverCopy = onServer.get(caseId)?.find(id);
+    const kept = versionsOf(serverCopy).map(contentOf);
+    const lost = versionsOf(item).filter(version => !kept.includes(contentOf(version)));
+    refused.push(...lost.map(asRefusedAdd));
+    if (!serverCopy) {
+      entries.push({ caseId, id, item: null });
+    }
+  });
+  return { refused, entries };
 }

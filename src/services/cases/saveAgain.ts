@@ -1,7 +1,7 @@
+import { ALREADY_DELETED } from '@lagan/domain/cases/decideAdd';
 import type { Edit, Intent } from '@lagan/domain/cases/edits';
 import { adding, overriding } from '@lagan/domain/cases/intents';
 import { changedFieldsSchema, type ItemType } from '@lagan/domain/cases/items';
-import { v4 as uuid } from 'uuid';
 import type { CaseBook } from './caseBook';
 import type { CaseMap } from './caseMaps';
 import type { RefusedEdit } from './caseStorage';
@@ -36,15 +36,23 @@ export function secondTry(cases: CaseMap, edit: Edit): Intent | null {
       return overriding(current, fields);
     }
     if (fields.type === 'note' && fields.body !== undefined) {
-      return adding(caseId, { type: 'note', id: uuid(), body: fields.body, dossierItemId: null });
+      // The note takes the edit's id, so a try that is repeated after a kill adds no second one.
+      return adding(caseId, { type: 'note', id: edit.id, body: fields.body, dossierItemId: null });
     }
   }
   return null;
 }
 
+/** A deleted note's id would be refused for ever, so its text becomes a new note. */
+function withUsableId({ edit, reason }: RefusedEdit): Edit {
+  return reason === ALREADY_DELETED && edit.action === 'add' && edit.item.type === 'note'
+    ? { ...edit, item: { ...edit.item, id: edit.id } }
+    : edit;
+}
+
 /** Each entry leaves the list only once its content is safely in the outbox. */
 export async function saveAgain(book: CaseBook, refused: RefusedEdit[]) {
-  for (const { edit } of inOrderOfSaving(refused)) {
+  for (const edit of inOrderOfSaving(refused).map(withUsableId)) {
     const intent = secondTry(book.state.getState().cases, edit);
     if (intent) {
       await book.save(intent);
