@@ -1,3 +1,4 @@
+import { addingToDossier } from '@lagan/domain/cases/intents';
 import type { CaseItem, ItemOf, ItemType, Note } from '@lagan/domain/cases/items';
 import { milliseconds } from 'date-fns';
 import { createAccount } from '../../../../dev/fake-api/accounts';
@@ -9,6 +10,14 @@ const clockErrorsMs = [0, milliseconds({ years: 1 }), -milliseconds({ days: 3 })
 export const PHONE_COUNT = clockErrorsMs.length;
 
 export type World = Awaited<ReturnType<typeof createWorld>>;
+
+/** Items that already refer to each other make even a short history try the cascades. */
+async function startCase(phone: TestPhone, noteText: string) {
+  const firstCase = addingCase('First case');
+  await phone.book.save(firstCase, addingToDossier(firstCase.caseId, '1'));
+  await phone.addNotes(firstCase.caseId, noteText);
+  await phone.change({ type: 'note', dossierItemId: phone.allOf('dossier')[0].id });
+}
 
 /** One owner's phones, and a record of what that owner expects, kept apart from the app's rules. */
 export async function createWorld(server: FakeApi) {
@@ -34,9 +43,7 @@ export async function createWorld(server: FakeApi) {
     giveUp: (texts: string[]) => texts.forEach(text => wantedTexts.delete(text)),
   };
 
-  const firstCase = addingCase('First case');
-  await phones[0].book.save(firstCase);
-  await phones[0].addNotes(firstCase.caseId, world.newText());
+  await startCase(phones[0], world.newText());
   await syncInTurn(...phones);
   return world;
 }
