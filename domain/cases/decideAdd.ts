@@ -30,7 +30,7 @@ function reasonToRefuse(contents: CaseContents, { item, caseId }: EditOf<'add'>)
     return null;
   }
   if (!contents.findOf('case', caseId)) {
-    return 'Its case has been deleted.';
+    return 'Its case no longer exists.';
   }
   const cap = limits.itemsInCase[item.type];
   return contents.countOf(item.type) >= cap

@@ -10,10 +10,11 @@ export function useSignOut(): () => Promise<void> {
   const confirm = useConfirm();
 
   return async () => {
-    const count = account.countUnsentWork();
+    const count = await account.countUnsentWork().catch(() => null);
     const isConfirmed = await confirm({
       title: t('account.signOutTitle'),
-      message: t('account.signOutMessage', { count }),
+      message:
+        count === null ? t('account.signOutUnchecked') : t('account.signOutMessage', { count }),
       confirmLabel: t(count === 0 ? 'account.signOutNow' : 'account.signOutAnyway'),
     });
     if (isConfirmed) {

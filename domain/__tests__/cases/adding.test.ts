@@ -42,7 +42,7 @@ test('nothing can be added to a deleted case', () => {
   const { apply, contents, itsCase } = sampleCase();
   apply(deleting(contents, itsCase));
 
-  expect(apply(addingNote('Anchor'))).toBe('Its case has been deleted.');
+  expect(apply(addingNote('Anchor'))).toBe('Its case no longer exists.');
 });
 
 test("a dossier item that bears another case's id is refused", () => {

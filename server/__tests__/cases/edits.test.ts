@@ -40,7 +40,7 @@ describeApi('sending edits', getApi => {
     const note = addNote();
     await ada.send(note, addCase());
 
-    expect((await ada.send(note)).refusals).toEqual(['Its case has been deleted.']);
+    expect((await ada.send(note)).refusals).toEqual(['Its case no longer exists.']);
   });
 
   test('a repeat inside one batch gets the same answer', async () => {
@@ -48,7 +48,7 @@ describeApi('sending edits', getApi => {
 
     const { refusals } = await ada.send(note, addCase(), note);
 
-    expect(refusals).toEqual(['Its case has been deleted.', null, 'Its case has been deleted.']);
+    expect(refusals).toEqual(['Its case no longer exists.', null, 'Its case has been deleted.']);
   });
 
   test.each([

@@ -15,6 +15,7 @@ export const account = {
     '1 change is only on this phone, and signing out deletes it. Sync first to keep it.',
   signOutMessage_other:
     '{{count}} changes are only on this phone, and signing out deletes them. Sync first to keep them.',
+  signOutUnchecked: 'This phone could not check for unsent changes. Signing out deletes any.',
   signOutNow: 'Yes, sign out',
   signOutAnyway: 'Sign out anyway',
   forgot: {

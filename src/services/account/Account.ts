@@ -13,6 +13,9 @@ import { createUploadQueue } from '../media/uploadQueue';
 import { createPinIndex } from '../pins/pinIndex';
 import { openAccountSpace } from './accountSpace';
 
+// Pages of pins and of case changes are large, nobody waits on them, and a link at sea is slow.
+const BACKGROUND_TIMEOUT_MS = 120_000;
+
 /** The services of one signed-in account. They live from sign-in until `close`. */
 export type Account = ReturnType<typeof openAccount>;
 
@@ -21,12 +24,13 @@ export function openAccount(device: Device, { token, user }: Session, onExpired:
   const { storage, files, transfers } = space;
   const connection = watchConnection(device);
   const api = createApi(device.http, { token, onExpired });
+  const patientApi = createApi(device.http, { token, onExpired }, BACKGROUND_TIMEOUT_MS);
   const mediaApi = createMediaApi(transfers, { token, onExpired });
   const media = createMediaCache({ mediaApi, storage, files });
   const uploads = createUploadQueue({ mediaApi, storage, files, connection });
   const archive = createArchive({ api, storage, media });
-  const pins = createPinIndex({ api, files });
-  const caseBook = createCaseBook({ api, storage, now: () => new Date() });
+  const pins = createPinIndex({ api: patientApi, files });
+  const caseBook = createCaseBook({ api: patientApi, storage, now: () => new Date() });
   const drafts = openDrafts(storage);
 
   const sync = startSyncing(caseBook, connection);
@@ -47,7 +51,8 @@ export function openAccount(device: Device, { token, user }: Session, onExpired:
     drafts,
     sync,
     /** How many things would be lost by erasing the account from this phone now. */
-    countUnsentWork(): number {
+    async countUnsentWork(): Promise<number> {
+      await caseBook.load();
       const { outbox, refused } = caseBook.state.getState();
       return [
         outbox,

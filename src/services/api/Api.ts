@@ -20,10 +20,10 @@ function parseAnswer<Answer>(text: string): Answer {
   }
 }
 
-export function createApi(http: Http, bearer?: Bearer): Api {
+export function createApi(http: Http, bearer?: Bearer, timeoutMs = REQUEST_TIMEOUT_MS): Api {
   async function exchange(method: HttpRequest['method'], path: string, body?: object) {
     const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+    const timer = setTimeout(() => controller.abort(), timeoutMs);
     const address = addressTo(path, bearer);
     try {
       return await http.send({

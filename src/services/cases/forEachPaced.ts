@@ -1,5 +1,5 @@
 import { inBatches } from '@lagan/domain/lists';
-import { createPacer } from '../pins/pacing';
+import { createPacer } from '../pacing';
 
 // An `await` for each item would cost more than most items do.
 const ITEMS_AT_ONCE = 10;

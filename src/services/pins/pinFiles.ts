@@ -1,7 +1,7 @@
 import { pinPageListSchema, type PinPageList } from '@lagan/domain/archive/pinPages';
 import type { Files } from '../../device/Files';
 import { indexPage, type IndexedPage } from './indexedPage';
-import { createPacer } from './pacing';
+import { createPacer } from '../pacing';
 
 const LIST_PATH = 'pins/list.json';
 const PAGES_FOLDER = 'pins/pages';

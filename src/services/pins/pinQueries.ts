@@ -2,7 +2,7 @@ import { UNDATED } from '@lagan/domain/archive/pinPages';
 import { limits } from '@lagan/domain/limits';
 import { pinAt, type IndexedPage, type Pin } from './indexedPage';
 import { hasPeriod, showsType, type MapFilter } from './mapFilter';
-import { createPacer } from './pacing';
+import { createPacer } from '../pacing';
 import { WORLD_SIZE, type Area } from './world';
 
 /** `across` and `down` are world units from the top left corner of the query's area. */

@@ -2,7 +2,7 @@ import { isWithin } from '@lagan/domain/geometry/bounds';
 import type { Position } from '@lagan/domain/positions';
 import type { Viewport } from '../../device/MapView';
 import type { Feature } from './features';
-import { createPacer } from './pacing';
+import { createPacer } from '../pacing';
 import { middleInView } from './pathInView';
 import { unitsPerDp, worldX, worldY } from './world';
 
