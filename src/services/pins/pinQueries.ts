@@ -55,6 +55,12 @@ function scanPage(page: IndexedPage, query: PinQuery, visit: PinVisitor) {
   }
 }
 
+export function stopIfAbandoned(signal?: AbortSignal) {
+  if (signal?.aborted) {
+    throw new Error('The query was abandoned.');
+  }
+}
+
 /** Visits each matching pin, and lets the UI run between pages. */
 export async function scanPins(query: PinQuery, visit: PinVisitor): Promise<void> {
   if (!showsType(query.filter, 'wreck') && !query.alsoIds) {
@@ -62,9 +68,7 @@ export async function scanPins(query: PinQuery, visit: PinVisitor): Promise<void
   }
   const pace = createPacer();
   for (const page of query.pages) {
-    if (query.signal?.aborted) {
-      throw new Error('The query was abandoned.');
-    }
+    stopIfAbandoned(query.signal);
     scanPage(page, query, visit);
     await pace();
   }
