@@ -47,6 +47,7 @@ const noPhoneLibraries = {
     'react-native-image-viewing',
     'react-native-keychain',
     'react-native-maps',
+    'react-native-pdf',
     'react-native-permissions',
     'react-native-webview',
   ),

@@ -46,7 +46,11 @@ export const limits = {
   noteLength: 10_000,
   earlierVersions: 50,
   casesInAccount: 1_000,
-  itemsInCase: { dossier: 1_000, note: 5_000 },
+  itemsInCase: { dossier: 1_000, note: 5_000, zone: 200, evidence: 200 },
+  zoneNameLength: 80,
+  zoneVertices: 100,
+  cardsInColumn: 200,
+  evidenceBytesInAccount: 20 * 1024 * megabyte,
   editsInBatch: 250,
   editIdsInDelete: 20_000,
 

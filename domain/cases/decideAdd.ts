@@ -1,14 +1,22 @@
+import { zoneAreaKm2 } from '../geometry/zoneArea';
 import { limits } from '../limits';
 import { formatNumber } from '../numbers';
+import { cardsIn, COLUMN_IS_FULL } from './board';
 import type { CaseContents } from './CaseContents';
 import { accepted, refused, type Decision } from './decision';
 import type { EditOf } from './edits';
-import { dossierItemIdOf, type CaseItem, type NewItem } from './items';
+import { cardIdOf, dossierItemIdOf, type CaseItem, type NewItem } from './items';
 import { withoutDeadLink } from './notes';
 
 export const ALREADY_DELETED = 'It has been deleted.';
 
-const plurals = { dossier: 'dossier items', note: 'notes' };
+const plurals = {
+  dossier: 'dossier items',
+  note: 'notes',
+  zone: 'zones',
+  evidence: 'evidence items',
+};
+const FIRST_COLUMN = 'to_review';
 
 function requiredIdOf(item: NewItem, caseId: string): string {
   switch (item.type) {
@@ -16,13 +24,15 @@ function requiredIdOf(item: NewItem, caseId: string): string {
       return caseId;
     case 'dossier':
       return dossierItemIdOf(caseId, item.recordId);
+    case 'card':
+      return cardIdOf(item.refId);
     default:
       return item.id;
   }
 }
 
 function reasonToRefuse(contents: CaseContents, { item, caseId }: EditOf<'add'>): string | null {
-  const canReturn = item.type === 'dossier';
+  const canReturn = item.type === 'dossier' || item.type === 'card';
   if (contents.wasDeleted(item.id) && !canReturn) {
     return ALREADY_DELETED;
   }
@@ -31,6 +41,9 @@ function reasonToRefuse(contents: CaseContents, { item, caseId }: EditOf<'add'>)
   }
   if (!contents.findOf('case', caseId)) {
     return 'Its case no longer exists.';
+  }
+  if (item.type === 'card') {
+    return cardsIn(contents, FIRST_COLUMN).length >= limits.cardsInColumn ? COLUMN_IS_FULL : null;
   }
   const cap = limits.itemsInCase[item.type];
   return contents.countOf(item.type) >= cap
@@ -49,6 +62,17 @@ function itemAddedBy(
   switch (item.type) {
     case 'note':
       return withoutDeadLink(contents, { ...item, ...bookkeeping, earlierVersions: [] });
+    case 'zone':
+      return { ...item, ...bookkeeping, areaKm2: zoneAreaKm2(item.polygon) };
+    case 'evidence':
+      return { ...item, ...bookkeeping, file: null };
+    case 'card':
+      return {
+        ...item,
+        ...bookkeeping,
+        column: FIRST_COLUMN,
+        position: cardsIn(contents, FIRST_COLUMN).length,
+      };
     default:
       return { ...item, ...bookkeeping };
   }
@@ -58,7 +82,10 @@ export function decideAdd(contents: CaseContents, edit: EditOf<'add'>): Decision
   if (edit.item.id !== requiredIdOf(edit.item, edit.caseId)) {
     return refused('It does not belong to this case.');
   }
-  if (contents.find(edit.item.id)) {
+  // Had this card arrived before its item was deleted, it would have gone with it.
+  const hasLostItsItem =
+    edit.item.type === 'card' && !contents.findOf(edit.item.refType, edit.item.refId);
+  if (contents.find(edit.item.id) || hasLostItsItem) {
     return accepted();
   }
   const reason = reasonToRefuse(contents, edit);

@@ -1,17 +1,26 @@
+import { closingGapOf } from './board';
 import type { CaseContents } from './CaseContents';
 import { accepted, refused, type Decision } from './decision';
 import type { EditOf } from './edits';
-import type { CaseItem, Note } from './items';
+import { cardIdOf, type CaseItem, type Note } from './items';
 import { laterOf } from './times';
 
 function itemsDeletedWith(contents: CaseContents, item: CaseItem): CaseItem[] {
-  return item.type === 'case' ? contents.all() : [item];
+  if (item.type === 'case') {
+    return contents.all();
+  }
+  const card = contents.find(cardIdOf(item.id));
+  return card ? [item, card] : [item];
 }
 
 function workIn(item: CaseItem): string[] {
   switch (item.type) {
     case 'note':
       return [item.stamps.body, ...item.earlierVersions].map(({ editId }) => editId);
+    case 'zone':
+      return [item.stamps.polygon.editId];
+    case 'evidence':
+      return [item.stamps.caption.editId];
     default:
       return [];
   }
@@ -40,11 +49,18 @@ export function decideDelete(contents: CaseContents, edit: EditOf<'delete'>): De
     return refused('It holds newer work from another device, so it was kept.');
   }
 
-  const deletedIds = itemsDeletedWith(contents, item).map(({ id }) => id);
+  const deleted = itemsDeletedWith(contents, item);
+  const deletedIds = deleted.map(({ id }) => id);
   if (item.type === 'case') {
     return accepted({ deletedIds });
   }
   // A case is as new as its newest item, and a deletion leaves no item to carry its time.
   const updatedCase = { ...itsCase, updatedAt: laterOf(itsCase.updatedAt, edit.madeAt) };
-  return accepted({ deletedIds, saved: [updatedCase, ...notesUnlinkedFrom(contents, item)] });
+  const movedUp = deleted.flatMap(each =>
+    each.type === 'card' ? closingGapOf(contents, each) : [],
+  );
+  return accepted({
+    deletedIds,
+    saved: [updatedCase, ...movedUp, ...notesUnlinkedFrom(contents, item)],
+  });
 }

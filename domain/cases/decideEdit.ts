@@ -1,3 +1,4 @@
+import { decideMove } from './board';
 import type { CaseContents } from './CaseContents';
 import { decideAdd } from './decideAdd';
 import { decideDelete } from './decideDelete';
@@ -14,6 +15,8 @@ export function decideEdit(contents: CaseContents, edit: Edit, wins = laterEditW
       return decideUpdate(contents, edit, wins);
     case 'delete':
       return decideDelete(contents, edit);
+    case 'move':
+      return decideMove(contents, edit);
     case 'dismissVersion':
       return decideDismissal(contents, edit);
   }

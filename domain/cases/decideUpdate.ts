@@ -1,3 +1,4 @@
+import { zoneAreaKm2 } from '../geometry/zoneArea';
 import { limits } from '../limits';
 import type { CaseContents } from './CaseContents';
 import { accepted, refused, type Decision } from './decision';
@@ -57,9 +58,15 @@ export function decideUpdate(
   if (!item) {
     return refused('It was deleted on another device.');
   }
-  return item.type === 'note'
-    ? decideNoteUpdate(contents, item, edit, wins)
-    : accepted({ saved: [withWinningFields(item, edit, wins)] });
+  if (item.type === 'note') {
+    return decideNoteUpdate(contents, item, edit, wins);
+  }
+  const updated = withWinningFields(item, edit, wins);
+  return accepted({
+    saved: [
+      updated.type === 'zone' ? { ...updated, areaKm2: zoneAreaKm2(updated.polygon) } : updated,
+    ],
+  });
 }
 
 export function decideDismissal(contents: CaseContents, edit: EditOf<'dismissVersion'>): Decision {

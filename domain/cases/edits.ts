@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { limits } from '../limits';
-import { changedFieldsSchema, itemIdSchema, newItemSchema, uuidSchema } from './items';
+import {
+  boardColumnSchema,
+  changedFieldsSchema,
+  itemIdSchema,
+  newItemSchema,
+  uuidSchema,
+} from './items';
 
 const inCase = z.object({ caseId: uuidSchema });
 const onItem = inCase.extend({ itemId: itemIdSchema });
@@ -19,6 +25,7 @@ const intentSchema = z.discriminatedUnion('action', [
     /** The edits whose work the user knew would go. */
     seenEditIds: z.array(uuidSchema).max(limits.editIdsInDelete),
   }),
+  onItem.extend({ action: z.literal('move'), column: boardColumnSchema, index: z.int().min(0) }),
   onItem.extend({ action: z.literal('dismissVersion'), versionEditId: uuidSchema }),
 ]);
 

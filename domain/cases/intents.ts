@@ -2,7 +2,11 @@ import type { CaseContents } from './CaseContents';
 import { workDeletedWith } from './decideDelete';
 import type { Intent } from './edits';
 import {
+  cardIdOf,
   dossierItemIdOf,
+  type BoardCard,
+  type BoardColumn,
+  type BoardItem,
   type CaseItem,
   type ChangedFields,
   type NewItem,
@@ -16,6 +20,15 @@ export function adding(caseId: string, item: NewItem): Intent {
 
 export function addingToDossier(caseId: string, recordId: string): Intent {
   return adding(caseId, { type: 'dossier', id: dossierItemIdOf(caseId, recordId), recordId });
+}
+
+export function sendingToBoard({ caseId, type, id }: BoardItem): Intent {
+  return adding(caseId, { type: 'card', id: cardIdOf(id), refType: type, refId: id });
+}
+
+/** An index past the end of the column means last. */
+export function moving(card: BoardCard, column: BoardColumn, index: number): Intent {
+  return { action: 'move', caseId: card.caseId, itemId: card.id, column, index };
 }
 
 /** Leaves out what is unchanged, so that another phone's change to those fields stands. */

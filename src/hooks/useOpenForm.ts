@@ -3,7 +3,12 @@ import { useAccount } from '../contexts/AccountContext';
 import { useAppNavigation } from '../navigation/routes';
 import type { ItemPlace } from '../services/cases/drafts';
 
-const forms = { case: 'CaseEditor', note: 'NoteEditor' } as const;
+const forms = {
+  case: 'CaseEditor',
+  note: 'NoteEditor',
+  zone: 'ZoneEditor',
+  evidence: 'EvidenceEditor',
+} as const;
 
 /** Opens the form of a case or of an item in it. */
 export function useOpenForm() {

@@ -1,22 +1,27 @@
 import { createInstance } from 'i18next';
 import { account } from './en/account';
 import { archive, records } from './en/archive';
+import { board } from './en/board';
 import { common, countries, failures, permissions } from './en/common';
 import { editor } from './en/editor';
+import { evidence } from './en/evidence';
 import { explore } from './en/explore';
 import { media } from './en/media';
 import { modelViewer } from './en/modelViewer';
 import { profile } from './en/profile';
 import { attention, dossier, notes, research } from './en/research';
+import { zones } from './en/zones';
 
 const translation = {
   account,
   archive,
   attention,
+  board,
   common,
   countries,
   dossier,
   editor,
+  evidence,
   explore,
   failures,
   media,
@@ -26,6 +31,7 @@ const translation = {
   profile,
   records,
   research,
+  zones,
 };
 
 declare module 'i18next' {

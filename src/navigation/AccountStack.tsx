@@ -5,6 +5,10 @@ import { RecordEditorScreen } from '../screens/RecordEditorScreen/RecordEditorSc
 import { VerifyEmailScreen } from '../screens/VerifyEmailScreen/VerifyEmailScreen';
 import { CaseEditorScreen } from '../screens/CaseEditorScreen/CaseEditorScreen';
 import { NoteEditorScreen } from '../screens/NoteEditorScreen/NoteEditorScreen';
+import { ZoneEditorScreen } from '../screens/ZoneEditorScreen/ZoneEditorScreen';
+import { EvidenceEditorScreen } from '../screens/EvidenceEditorScreen/EvidenceEditorScreen';
+import { DocumentViewerScreen } from '../screens/DocumentViewerScreen/DocumentViewerScreen';
+import { SendToBoardScreen } from '../screens/SendToBoardScreen/SendToBoardScreen';
 import type { AccountRoutes } from './routes';
 import { stackOptions } from './stackOptions';
 import { Tabs } from './Tabs';
@@ -27,6 +31,10 @@ export function AccountStack() {
       <Stack.Screen name="RecordEditor" component={RecordEditorScreen} />
       <Stack.Screen name="CaseEditor" component={CaseEditorScreen} />
       <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
+      <Stack.Screen name="ZoneEditor" component={ZoneEditorScreen} />
+      <Stack.Screen name="EvidenceEditor" component={EvidenceEditorScreen} />
+      <Stack.Screen name="DocumentViewer" component={DocumentViewerScreen} />
+      <Stack.Screen name="SendToBoard" component={SendToBoardScreen} />
     </Stack.Navigator>
   );
 }

@@ -3,6 +3,8 @@ import { RecordDetailScreen } from '../screens/RecordDetailScreen/RecordDetailSc
 import { ResearchScreen } from '../screens/ResearchScreen/ResearchScreen';
 import { CaseDetailScreen } from '../screens/CaseDetailScreen/CaseDetailScreen';
 import { NeedsAttentionScreen } from '../screens/NeedsAttentionScreen/NeedsAttentionScreen';
+import { ZoneDetailScreen } from '../screens/ZoneDetailScreen/ZoneDetailScreen';
+import { EvidenceDetailScreen } from '../screens/EvidenceDetailScreen/EvidenceDetailScreen';
 import type { ResearchRoutes } from './routes';
 import { stackOptions } from './stackOptions';
 
@@ -15,6 +17,8 @@ export function ResearchStack() {
       <Stack.Screen name="RecordDetail" component={RecordDetailScreen} />
       <Stack.Screen name="CaseDetail" component={CaseDetailScreen} />
       <Stack.Screen name="NeedsAttention" component={NeedsAttentionScreen} />
+      <Stack.Screen name="ZoneDetail" component={ZoneDetailScreen} />
+      <Stack.Screen name="EvidenceDetail" component={EvidenceDetailScreen} />
     </Stack.Navigator>
   );
 }

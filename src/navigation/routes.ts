@@ -20,6 +20,8 @@ export type ArchiveRoutes = RecordRoutes & { Archive: undefined };
 export type ResearchRoutes = RecordRoutes & {
   Research: undefined;
   CaseDetail: { caseId: string };
+  ZoneDetail: ItemParams;
+  EvidenceDetail: ItemParams;
   NeedsAttention: undefined;
 };
 export type ProfileRoutes = { Profile: undefined; CuratorRecords: undefined };
@@ -40,6 +42,10 @@ export type AccountRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   CaseEditor: ItemParams;
   NoteEditor: ItemParams;
+  ZoneEditor: ItemParams;
+  EvidenceEditor: ItemParams;
+  DocumentViewer: ItemParams;
+  SendToBoard: { caseId: string };
   ModelViewer: { title: string; modelFileId: string };
   RecordEditor: { recordId: string } | { type: RecordType };
 };

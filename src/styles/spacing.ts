@@ -22,6 +22,7 @@ export const sizes = {
   touchTarget: 48,
   tabBar: 72,
   thumbnail: 72,
+  boardCard: 84,
   mark: 88,
   textArea: 120,
   miniMap: 200,

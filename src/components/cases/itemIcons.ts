@@ -5,4 +5,7 @@ export const itemIcons: Record<ItemType, IconName> = {
   case: 'folder-search-outline',
   dossier: 'anchor',
   note: 'note-text-outline',
+  zone: 'vector-polygon',
+  evidence: 'image-outline',
+  card: 'cards-outline',
 };

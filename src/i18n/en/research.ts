@@ -21,7 +21,15 @@ export const research = {
   descriptionHint: 'What do you want to find out?',
   archive: 'Archive',
   restore: 'Restore',
-  items: { case: 'Case', dossier: 'Dossier item', note: 'Note', other: 'Item' },
+  items: {
+    case: 'Case',
+    dossier: 'Dossier item',
+    note: 'Note',
+    zone: 'Zone',
+    evidence: 'Evidence',
+    card: 'Board card',
+    other: 'Item',
+  },
 
   pending: 'Pending',
   notSaved: 'That change was not saved',
@@ -31,7 +39,12 @@ export const research = {
   syncFailed_zero: 'Could not check for changes from your other devices.',
   syncFailed_one: 'Could not sync. 1 change waits on this phone.',
   syncFailed_other: 'Could not sync. {{count}} changes wait on this phone.',
-  unsaved: { case: 'You have an unsaved case.', note: 'You have an unsaved note.' },
+  unsaved: {
+    case: 'You have an unsaved case.',
+    note: 'You have an unsaved note.',
+    zone: 'You have an unsaved zone.',
+    evidence: 'You have unsaved changes to evidence.',
+  },
   continue: 'Continue',
 
   deleteQuestions: {
@@ -49,6 +62,21 @@ export const research = {
       title: 'Delete this note?',
       message: 'Its board card goes too. This cannot be undone.',
       confirmLabel: 'Delete note',
+    },
+    zone: {
+      title: 'Delete this zone?',
+      message: 'Its board card goes too. This cannot be undone.',
+      confirmLabel: 'Delete zone',
+    },
+    evidence: {
+      title: 'Delete this evidence?',
+      message: 'Its file and its board card go too. This cannot be undone.',
+      confirmLabel: 'Delete evidence',
+    },
+    card: {
+      title: 'Remove from the board?',
+      message: 'The item itself stays in the case.',
+      confirmLabel: 'Remove',
     },
   },
 };
@@ -103,6 +131,7 @@ export const attention = {
     add: '{{item}} not saved',
     update: '{{item}} not changed',
     delete: '{{item}} not deleted',
+    move: '{{item}} not moved',
     dismissVersion: 'Version not dismissed',
   },
   saveAgain: 'Save again',

@@ -6,12 +6,21 @@ import { HeaderBand } from '../../components/HeaderBand';
 import { Page } from '../../components/Page';
 import { useCaseContents } from '../../hooks/useCases';
 import type { ScreenProps } from '../../navigation/routes';
+import { BoardTab } from './board/BoardTab';
 import { CaseHeader } from './CaseHeader';
 import { DossierTab } from './dossier/DossierTab';
+import { EvidenceTab } from './evidence/EvidenceTab';
 import { NotesTab } from './notes/NotesTab';
 import { SubTabs, type SubTab } from './SubTabs';
+import { ZonesTab } from './zones/ZonesTab';
 
-const subTabViews = { dossier: DossierTab, notes: NotesTab };
+const subTabViews = {
+  dossier: DossierTab,
+  notes: NotesTab,
+  zones: ZonesTab,
+  evidence: EvidenceTab,
+  board: BoardTab,
+};
 
 export function CaseDetailScreen({ route }: ScreenProps<'CaseDetail'>) {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { Touchable } from '../../components/Touchable';
 import { colors } from '../../styles/colors';
 import { sizes, spacing } from '../../styles/spacing';
 
-const subTabs = ['dossier', 'notes'] as const;
+const subTabs = ['dossier', 'notes', 'zones', 'evidence', 'board'] as const;
 
 export type SubTab = (typeof subTabs)[number];
 

@@ -1,6 +1,7 @@
 import type { CaseContents } from '@lagan/domain/cases/CaseContents';
 import type { Edit } from '@lagan/domain/cases/edits';
 import type { ChangedFields, NewItem } from '@lagan/domain/cases/items';
+import { formatPosition } from '@lagan/domain/positions';
 import { useTranslation } from 'react-i18next';
 import { useCaseContents } from '../../hooks/useCases';
 import { useRecordTitle } from '../../hooks/useRecordTitle';
@@ -37,6 +38,14 @@ export function useEditWords(edit: Edit) {
         return [recordTitle];
       case 'note':
         return [subject.body];
+      case 'zone':
+        return [subject.name, ...(subject.polygon ?? []).map(formatPosition)];
+      case 'evidence':
+        return [
+          subject.caption,
+          subject.date,
+          subject.position && formatPosition(subject.position),
+        ];
       default:
         return [];
     }

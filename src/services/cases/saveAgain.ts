@@ -7,7 +7,7 @@ import type { CaseMap } from './caseMaps';
 import type { RefusedEdit } from './caseStorage';
 
 // Each type may refer only to those before it.
-const typesInOrder: ItemType[] = ['case', 'dossier', 'note'];
+const typesInOrder: ItemType[] = ['case', 'dossier', 'note', 'zone', 'evidence', 'card'];
 
 const rankOf = (edit: Edit) =>
   edit.action === 'add' ? typesInOrder.indexOf(edit.item.type) : typesInOrder.length;
