@@ -8,6 +8,8 @@ import { keepDossierRecords } from '../cases/dossierCopies';
 import { openDrafts } from '../cases/drafts';
 import { startSyncing } from '../cases/syncSchedule';
 import { watchConnection } from '../connection';
+import { openEvidenceFiles } from '../evidence/evidenceFiles';
+import { fieldsToSend, isForEvidence } from '../evidence/fileUses';
 import { createMediaCache } from '../media/mediaCache';
 import { createUploadQueue } from '../media/uploadQueue';
 import { createPinIndex } from '../pins/pinIndex';
@@ -27,15 +29,26 @@ export function openAccount(device: Device, { token, user }: Session, onExpired:
   const patientApi = createApi(device.http, { token, onExpired }, BACKGROUND_TIMEOUT_MS);
   const mediaApi = createMediaApi(transfers, { token, onExpired });
   const media = createMediaCache({ mediaApi, storage, files });
-  const uploads = createUploadQueue({ mediaApi, storage, files, connection });
   const archive = createArchive({ api, storage, media });
   const pins = createPinIndex({ api: patientApi, files });
   const caseBook = createCaseBook({ api: patientApi, storage, now: () => new Date() });
+  const uploads = createUploadQueue({
+    mediaApi,
+    storage,
+    files,
+    connection,
+    fieldsToSend: upload => fieldsToSend(caseBook.state.getState(), upload),
+  });
   const drafts = openDrafts(storage);
 
   const sync = startSyncing(caseBook, connection);
+  const evidence = openEvidenceFiles({ caseBook, uploads, media, storage, syncNow: sync.now });
   const stopKeepingRecords = keepDossierRecords(caseBook, archive.copies);
-  const stopRefreshing = uploads.onArrival(() => archive.refresh());
+  const stopRefreshing = uploads.onArrival(upload => {
+    if (!isForEvidence(upload)) {
+      archive.refresh();
+    }
+  });
   const stopCatchingUp = connection.onChance(archive.catchUp);
   archive.catchUp();
 
@@ -48,6 +61,7 @@ export function openAccount(device: Device, { token, user }: Session, onExpired:
     media,
     uploads,
     caseBook,
+    evidence,
     drafts,
     sync,
     /** How many things would be lost by erasing the account from this phone now. */
@@ -66,6 +80,7 @@ export function openAccount(device: Device, { token, user }: Session, onExpired:
       stopKeepingRecords();
       stopRefreshing();
       stopCatchingUp();
+      evidence.close();
       uploads.close();
       media.close();
       connection.close();

@@ -16,6 +16,10 @@ export function formIntent(
   if (current) {
     return original ? updating(original, fields) : overriding(current, fields);
   }
+  // Deleted evidence took its file with it. As an update this is refused, and the form says why.
+  if (original?.type === 'evidence') {
+    return updating(original, fields);
+  }
   // An item that another device deleted meanwhile cannot return, so the typing becomes a new one.
   const id = original ? uuid() : itemId;
   return adding(type === 'case' ? id : caseId, newItemSchema.parse({ ...original, ...fields, id }));

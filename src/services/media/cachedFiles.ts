@@ -59,6 +59,7 @@ export async function openCachedFiles(files: FileStore, storage: Storage) {
 
   return {
     names: () => [...filesByName.keys()],
+    sizeOf: (name: string) => filesByName.get(name)?.sizeBytes,
     remove,
 
     /** Counts as a use of the file. Null if it is not here. */
@@ -69,6 +70,11 @@ export async function openCachedFiles(files: FileStore, storage: Storage) {
       }
       noteUse(file);
       return files.uriOf(pathOf(name));
+    },
+
+    async moveOut(name: string, to: string) {
+      await files.move(pathOf(name), to);
+      await remove([name]);
     },
 
     async moveIn(from: string, name: string): Promise<string> {

@@ -1,3 +1,4 @@
+import type { MediaSize } from '@lagan/domain/media';
 import { mediaFormats, type MediaFormat } from '@lagan/domain/mediaFormats';
 import { ApiError } from '../api/ApiError';
 
@@ -7,6 +8,15 @@ export function formatWith(mime: string): MediaFormat {
     throw new ApiError('failed');
   }
   return format;
+}
+
+// iOS takes an image with no extension for a PNG, and then cannot find it.
+export function cachedNameOf(
+  id: string,
+  copy: MediaSize | 'original',
+  format: MediaFormat,
+): string {
+  return `${id}.${copy}.${format.extension}`;
 }
 
 /** The name of every media file on the phone starts with its id and a dot. */

@@ -6,7 +6,9 @@ import type { Storage } from '../../device/storage';
 import { ApiError } from '../api/ApiError';
 import type { MediaApi } from '../api/MediaApi';
 import { openCachedFiles, type CachedFiles } from './cachedFiles';
-import { formatWith, mediaIdIn } from './fileNames';
+import { cachedNameOf, formatWith, mediaIdIn } from './fileNames';
+import { findOriginal, keepOriginal, restage } from './originals';
+import type { StagedFile } from './stagedFiles';
 
 export const DOWNLOADS_AT_ONCE = 4;
 const UNFINISHED_FOLDER = 'downloads';
@@ -17,11 +19,16 @@ export interface MediaRequest {
   mime: string;
 }
 
-type ProgressListener = (fraction: number) => void;
+export type ProgressListener = (fraction: number) => void;
 
 export interface MediaCache {
   /** The address of a file on the phone, which is downloaded first if it is not here. */
   uriOf(request: MediaRequest, onProgress?: ProgressListener): Promise<string>;
+  /** Takes in a file that this phone has uploaded, to save downloading it again. */
+  keepOriginal(file: StagedFile): Promise<void>;
+  findOriginal(id: string): Promise<string | null>;
+  /** Gives up a file so that it can be uploaded again. Null if no full-size copy is here. */
+  restage(id: string): Promise<StagedFile | null>;
   /** Removes every size of these files. */
   remove(mediaIds: string[]): Promise<void>;
   close(): void;
@@ -43,9 +50,7 @@ function formatOf({ size, mime }: MediaRequest): MediaFormat {
   return formatWith(size === 'full' ? mime : 'image/jpeg');
 }
 
-// iOS takes an image with no extension for a PNG, and then cannot find it.
-const nameOf = (request: MediaRequest) =>
-  `${request.id}.${request.size}.${formatOf(request).extension}`;
+const nameOf = (request: MediaRequest) => cachedNameOf(request.id, request.size, formatOf(request));
 
 export function createMediaCache({ mediaApi, storage, files }: CacheSources): MediaCache {
   const downloadsByName = new Map<string, Download>();
@@ -108,6 +113,10 @@ export function createMediaCache({ mediaApi, storage, files }: CacheSources): Me
       }
       return uri;
     },
+
+    keepOriginal: async file => keepOriginal(await open(), file),
+    findOriginal: async id => findOriginal(await open(), id),
+    restage: async id => restage(await open(), id),
 
     async remove(mediaIds) {
       const cached = await open();

@@ -12,18 +12,25 @@ import { createUploadList, lastingRefusalIn, waiting, type Upload } from './uplo
 
 export type { StagedFile, Upload };
 
+type ArrivalListener = (upload: Upload) => void | Promise<void>;
+
 /** Sends files in order, one at a time, and keeps each until the server has it. */
 export interface UploadQueue {
   state: StoreApi<{ uploads: Upload[] }>;
+  /** Resolves once `state` holds the uploads that were stored before this launch. */
+  load(): Promise<void>;
   /** Refuses a wrong or oversized file. One that is never added is deleted at the next launch. */
   stage(picked: PickedFile, wanted: MediaKind[]): Promise<StagedFile>;
   uriOf(file: StagedFile): Promise<string>;
-  /** Resolves once the uploads are stored. Each is sent with its `fields` and its file's `id`. */
+  /** Resolves once the uploads are stored. */
   add(uploads: NewUpload[]): Promise<void>;
   /** Cancels and deletes a staged, waiting, running or failed upload. */
   discard(id: string): Promise<void>;
   retry(id: string): Promise<void>;
-  onArrival(listener: (upload: Upload) => void): Unsubscribe;
+  /** Call it when `fieldsToSend` may answer differently. */
+  reconsider(): void;
+  /** The file stays on the phone until the listener has finished. */
+  onArrival(listener: ArrivalListener): Unsubscribe;
   close(): void;
 }
 
@@ -32,13 +39,15 @@ interface QueueSources {
   storage: Storage;
   files: FileStore;
   connection: Connection;
+  /** What goes with an upload besides its file's `id`. Null makes it wait, and lets others pass. */
+  fieldsToSend(upload: Upload): Upload['fields'] | null;
 }
 
 export function createUploadQueue(sources: QueueSources): UploadQueue {
-  const { mediaApi, storage, files, connection } = sources;
+  const { mediaApi, storage, files, connection, fieldsToSend } = sources;
   const list = createUploadList(storage, files);
-  const arrivalListeners = new Set<(upload: Upload) => void>();
-  let running: { id: string; controller: AbortController } | null = null;
+  const arrivalListeners = new Set<ArrivalListener>();
+  let running: { upload: Upload; controller: AbortController } | null = null;
   let isClosed = false;
 
   const canSend = () => !isClosed && connection.state.getState().isOnline;
@@ -46,7 +55,7 @@ export function createUploadQueue(sources: QueueSources): UploadQueue {
   async function send(upload: Upload, signal: AbortSignal) {
     const { id, mime } = upload.file;
     const onProgress = (progress: number) => list.show(id, { status: 'sending', progress });
-    const fields = { ...upload.fields, id };
+    const fields = { ...fieldsToSend(upload), id };
     onProgress(0);
     try {
       await mediaApi.upload({
@@ -56,7 +65,7 @@ export function createUploadQueue(sources: QueueSources): UploadQueue {
         signal,
         onProgress,
       });
-      arrivalListeners.forEach(listener => listener(upload));
+      await Promise.all([...arrivalListeners].map(listener => listener(upload)));
       await list.remove(id);
     } catch (error) {
       await (signal.aborted ? list.markWaiting(id) : list.markFailed(id, error));
@@ -64,9 +73,12 @@ export function createUploadQueue(sources: QueueSources): UploadQueue {
   }
 
   async function sendNext() {
-    const next = list.all().find(({ status }) => status === 'waiting');
-    if (next && !running && canSend()) {
-      running = { id: next.file.id, controller: new AbortController() };
+    if (running || !canSend()) {
+      return;
+    }
+    const next = list.all().find(upload => upload.status === 'waiting' && fieldsToSend(upload));
+    if (next) {
+      running = { upload: next, controller: new AbortController() };
       await send(next, running.controller.signal);
       running = null;
       sendNext();
@@ -99,6 +111,7 @@ export function createUploadQueue(sources: QueueSources): UploadQueue {
 
   return {
     state: list.state,
+    load: list.restore,
     stage: list.stage,
     uriOf: file => files.uriOf(stagedPathOf(file)),
     async add(uploads) {
@@ -107,7 +120,7 @@ export function createUploadQueue(sources: QueueSources): UploadQueue {
     },
     async discard(id) {
       await list.remove(id);
-      if (running?.id === id) {
+      if (running?.upload.file.id === id) {
         running.controller.abort();
       }
     },
@@ -116,6 +129,12 @@ export function createUploadQueue(sources: QueueSources): UploadQueue {
         await list.markWaiting(id);
         sendNext();
       }
+    },
+    reconsider() {
+      if (running && !fieldsToSend(running.upload)) {
+        running.controller.abort();
+      }
+      sendNext();
     },
     onArrival(listener) {
       arrivalListeners.add(listener);
