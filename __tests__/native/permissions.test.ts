@@ -15,6 +15,24 @@ test('asks for the least location access that the platform offers', async () => 
   );
 });
 
+test('only iOS prompts for the camera', async () => {
+  jest.mocked(request).mockClear();
+
+  await permissions.request('camera');
+
+  expect(jest.mocked(request).mock.calls).toEqual(
+    Platform.select({ android: [], ios: [['ios.permission.CAMERA']] }),
+  );
+});
+
+test('before any prompt, only Android may use the camera', async () => {
+  jest.mocked(check).mockResolvedValue('denied');
+
+  expect(await permissions.check('camera')).toBe(
+    Platform.select({ android: 'granted', ios: 'askable' }),
+  );
+});
+
 test.each([
   ['granted', 'granted'],
   ['limited', 'granted'],

@@ -9,6 +9,7 @@ jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('react-native-image-picker', () => ({}));
 jest.mock('react-native-keychain', () => ({}));
 jest.mock('react-native-maps', () => ({}));
+jest.mock('react-native-pdf', () => ({}));
 jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
 jest.mock('react-native-webview', () => ({}));
 

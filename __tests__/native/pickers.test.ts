@@ -1,12 +1,49 @@
 import { keepLocalCopy, types } from '@react-native-documents/picker';
-import { launchImageLibrary } from 'react-native-image-picker';
+import { Platform } from 'react-native';
+import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { pickers } from '../../src/native/pickers';
 
-jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
+jest.mock('react-native-image-picker', () => ({
+  launchCamera: jest.fn(),
+  launchImageLibrary: jest.fn(),
+}));
 jest.mock('@react-native-documents/picker', () => {
   jest.requireActual('react-native').NativeModules.RNDocumentPicker = {};
   const library = jest.requireActual('@react-native-documents/picker');
   return { ...library, pick: jest.fn(), keepLocalCopy: jest.fn() };
+});
+
+describe('takePhoto', () => {
+  const camera = jest.mocked(launchCamera);
+  const uri = 'file:///cache/1.jpg';
+
+  beforeEach(() => camera.mockResolvedValue({ assets: [{ uri, fileName: '1.jpg' }] }));
+
+  test('gives the photo', async () => {
+    expect(await pickers.takePhoto()).toEqual([{ uri, name: '1.jpg' }]);
+  });
+
+  test('asks for a photo, with no option that needs a storage permission', async () => {
+    await pickers.takePhoto();
+
+    expect(camera).toHaveBeenLastCalledWith({ mediaType: 'photo' });
+  });
+
+  test.each([
+    [{ didCancel: true }, []],
+    [{ errorCode: 'permission' }, 'refused'],
+    [{ errorCode: 'camera_unavailable' }, 'noCamera'],
+  ] as const)('the answer %j gives %j', async (response, result) => {
+    camera.mockResolvedValue(response);
+
+    expect(await pickers.takePhoto()).toEqual(result);
+  });
+
+  test('rejects when the camera resolves with an error', async () => {
+    camera.mockResolvedValue({ errorCode: 'others', errorMessage: 'No camera app' });
+
+    await expect(pickers.takePhoto()).rejects.toThrow('No camera app');
+  });
 });
 
 describe('pickPhotos', () => {
@@ -56,7 +93,7 @@ describe('pickPhotos', () => {
   });
 });
 
-describe('pickFile', () => {
+describe('the document picker', () => {
   const pick: jest.Mock = jest.requireMock('@react-native-documents/picker').pick;
   const copy = jest.mocked(keepLocalCopy);
   const sourceUri = 'content://documents/1';
@@ -70,7 +107,18 @@ describe('pickFile', () => {
     expect(await pickers.pickFile()).toEqual([{ uri: 'file:///cache/picked', name: 'Señora.glb' }]);
   });
 
-  test('offers every type of file', async () => {
+  test('filters documents to PDFs and images, as the platform names them', async () => {
+    await pickers.pickDocument();
+
+    expect(pick).toHaveBeenLastCalledWith({
+      type: Platform.select({
+        android: ['application/pdf', 'image/*'],
+        ios: ['com.adobe.pdf', 'public.image'],
+      }),
+    });
+  });
+
+  test('offers every type when any file will do', async () => {
     await pickers.pickFile();
 
     expect(pick).toHaveBeenLastCalledWith({ type: types.allFiles });

@@ -6,6 +6,7 @@ import { createMemoryFiles } from './memoryFiles';
 import { MemoryImageViewer } from './MemoryImageViewer';
 import { MemoryMapView } from './MemoryMapView';
 import { MemoryModelView } from './MemoryModelView';
+import { MemoryPdfView } from './MemoryPdfView';
 import { createMemoryPermissions } from './memoryPermissions';
 import { createMemoryPickers } from './memoryPickers';
 import { createMemoryKeychain, createMemoryStorage } from './memoryStorage';
@@ -23,7 +24,7 @@ export function createMemoryPhone(network: FakeHttp) {
   const storage = createMemoryStorage();
   const files = createMemoryFiles();
   const permissions = createMemoryPermissions();
-  const { pickers, offerFiles, refusePhotos } = createMemoryPickers(files);
+  const { pickers, offerFiles, refusePhotos, removeCamera } = createMemoryPickers(files);
   let isOnline = true;
 
   function listen(event: 'connectivity' | 'return', listener: (isOnline: boolean) => void) {
@@ -51,6 +52,7 @@ export function createMemoryPhone(network: FakeHttp) {
     pickers,
     ImageViewer: MemoryImageViewer,
     ModelView: MemoryModelView,
+    PdfView: MemoryPdfView,
     ConfirmDialog: MemoryConfirmDialog,
     MapView: MemoryMapView,
   };
@@ -67,6 +69,7 @@ export function createMemoryPhone(network: FakeHttp) {
     permissions,
     offerFiles,
     refusePhotos,
+    removeCamera,
     purgeTemporaryFiles: () => files.temporary.clear(),
     goOffline: () => setOnline(false),
     goOnline: () => setOnline(true),

@@ -10,6 +10,7 @@ interface OfferedFile {
 export function createMemoryPickers(files: MemoryFiles) {
   let offered: OfferedFile[] = [];
   let arePhotosRefused = false;
+  let hasCamera = true;
 
   function take(limit: number): PickedFile[] {
     const chosen = offered.slice(0, limit);
@@ -22,7 +23,9 @@ export function createMemoryPickers(files: MemoryFiles) {
   }
 
   const pickers: Pickers = {
+    takePhoto: async () => (hasCamera ? take(1) : 'noCamera'),
     pickPhotos: async limit => (arePhotosRefused ? 'refused' : take(limit)),
+    pickDocument: async () => take(1),
     pickFile: async () => take(1),
   };
 
@@ -31,6 +34,9 @@ export function createMemoryPickers(files: MemoryFiles) {
     /** Sets what the next picker returns. With nothing on offer, a picker is cancelled. */
     offerFiles(chosen: OfferedFile[]) {
       offered = chosen;
+    },
+    removeCamera() {
+      hasCamera = false;
     },
     refusePhotos() {
       arePhotosRefused = true;

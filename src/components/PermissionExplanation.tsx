@@ -6,7 +6,10 @@ import { IconBadge } from './IconBadge';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
-export const permissionIcons: Record<PermissionName, IconName> = { location: 'crosshairs-gps' };
+export const permissionIcons: Record<PermissionName, IconName> = {
+  location: 'crosshairs-gps',
+  camera: 'camera-outline',
+};
 
 interface Props {
   name: PermissionName;

@@ -8,7 +8,7 @@ import type { Pickers } from './Pickers';
 import type { Connectivity, Lifecycle, Locator } from './sensors';
 import type { Keychain, Storage } from './storage';
 import type { Transfers } from './Transfers';
-import type { ImageViewerProps, ModelViewProps } from './viewers';
+import type { ImageViewerProps, ModelViewProps, PdfViewProps } from './viewers';
 
 /** All that the app needs from the phone. The entry point hands it to `<App>`. */
 export interface Device {
@@ -24,6 +24,7 @@ export interface Device {
   pickers: Pickers;
   ImageViewer: ComponentType<ImageViewerProps>;
   ModelView: ComponentType<ModelViewProps>;
+  PdfView: ComponentType<PdfViewProps>;
   ConfirmDialog: ComponentType<ConfirmDialogProps>;
   /** Null in a build with no Maps key, where mounting Google's map would crash. */
   MapView: ComponentType<MapViewProps> | null;

@@ -1,4 +1,4 @@
-export type PermissionName = 'location';
+export type PermissionName = 'location' | 'camera';
 
 /** `askable` may follow a refusal too: Android's check cannot tell the two apart. */
 export type PermissionState = 'granted' | 'askable' | 'refused';

@@ -28,3 +28,12 @@ export interface ModelViewProps {
   onLoad: () => void;
   onError: () => void;
 }
+
+/** Fills its parent with pages that scroll and zoom. To try again, mount a new one. */
+export interface PdfViewProps {
+  /** A PDF file on the phone. */
+  uri: string;
+  /** Called once the document has opened, and again on each new page. Pages count from 1. */
+  onPage: (page: { number: number; total: number }) => void;
+  onError: () => void;
+}

@@ -4,30 +4,43 @@ import { useAccount } from '../contexts/AccountContext';
 import type { PickedFile } from '../device/Pickers';
 import type { StagedFile } from '../services/media/uploadQueue';
 
-export type PickProblem = 'accessRefused' | { fileName: string; error: unknown };
+type PickerProblem = 'refused' | 'noCamera' | 'pickerFailed';
+
+export type PickResult = PickedFile[] | PickerProblem;
+export type PickProblem = PickerProblem | { fileName: string; error: unknown };
 
 /** Takes in what a picker gave. A file that is turned down does not cost the user the others. */
 export function useStaging(wanted: MediaKind[]) {
   const { uploads } = useAccount();
   const [problems, setProblems] = useState<PickProblem[]>([]);
 
-  async function stage(picked: PickedFile[] | 'refused'): Promise<StagedFile[]> {
-    if (picked === 'refused') {
-      setProblems(['accessRefused']);
+  /** Hands each file to `keep` as soon as it is staged, and gives what `keep` made of them. */
+  async function stageAndKeep<Kept>(
+    picked: PickResult,
+    keep: (file: StagedFile) => Promise<Kept>,
+  ): Promise<Kept[]> {
+    if (!Array.isArray(picked)) {
+      setProblems([picked]);
       return [];
     }
-    const staged: StagedFile[] = [];
+    const kept: Kept[] = [];
     const failures: PickProblem[] = [];
     for (const file of picked) {
       try {
-        staged.push(await uploads.stage(file, wanted));
+        const staged = await uploads.stage(file, wanted);
+        kept.push(await keep(staged));
       } catch (error) {
         failures.push({ fileName: file.name, error });
       }
     }
     setProblems(failures);
-    return staged;
+    return kept;
   }
 
-  return { stage, problems };
+  return {
+    stage: (picked: PickResult) => stageAndKeep(picked, async file => file),
+    stageAndKeep,
+    problems,
+    setProblems,
+  };
 }

@@ -10,6 +10,7 @@ import { lifecycle } from './lifecycle';
 import { createLocator } from './locator';
 import { GoogleMap } from './map/GoogleMap';
 import { ModelView } from './model/ModelView';
+import { PdfView } from './PdfView';
 import { permissions } from './permissions';
 import { pickers } from './pickers';
 import { storage } from './storage';
@@ -29,6 +30,7 @@ export function createPhoneDevice({ apiUrl, hasMapsKey }: Settings): Device {
     pickers,
     ImageViewer,
     ModelView,
+    PdfView,
     ConfirmDialog,
     MapView: hasMapsKey ? GoogleMap : null,
   };

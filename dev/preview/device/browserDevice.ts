@@ -5,6 +5,7 @@ import { files } from './files';
 import { http } from './http';
 import { ImageViewer } from './ImageViewer';
 import { ModelView } from './ModelView';
+import { PdfView } from './PdfView';
 import { permissions } from './permissions';
 import { pickers } from './pickers';
 import { connectivity, lifecycle, locator } from './sensors';
@@ -24,6 +25,7 @@ export const browserDevice: Device = {
   pickers,
   ImageViewer,
   ModelView,
+  PdfView,
   ConfirmDialog,
   MapView: LeafletMapView,
 };

@@ -18,6 +18,8 @@ function chooseFiles(accept: string, limit: number): Promise<PickedFile[]> {
 }
 
 export const pickers: Pickers = {
+  takePhoto: () => chooseFiles('image/*', 1),
   pickPhotos: limit => chooseFiles('image/*,.heic', limit),
+  pickDocument: () => chooseFiles('application/pdf,image/*,.heic', 1),
   pickFile: () => chooseFiles('', 1),
 };

@@ -5,7 +5,7 @@ import { useMediaFile } from '../../hooks/useMediaFile';
 import { smallerCopy } from '../../services/archive/smallerCopy';
 import type { StagedFile } from '../../services/media/uploadQueue';
 
-function CoverImage({ uri, label }: { uri?: string; label?: string }) {
+export function CoverImage({ uri, label }: { uri?: string; label?: string }) {
   return uri && <Image alt={label} source={{ uri }} style={StyleSheet.absoluteFill} />;
 }
 

@@ -27,6 +27,7 @@ export function FullscreenImages({ images, initialIndex, onClose }: Props) {
   // The viewer cannot be told to turn its page, so each step by button opens a new one.
   const [start, setStart] = useState({ index: initialIndex, steps: 0 });
   const stepTo = (index: number) => setStart({ index, steps: start.steps + 1 });
+  const hasSeveral = images.length > 1;
 
   const renderHeader = () => (
     <View style={[styles.header, { paddingTop: insets.top + spacing.medium }]}>
@@ -36,28 +37,34 @@ export function FullscreenImages({ images, initialIndex, onClose }: Props) {
 
   const renderFooter = (index: number) => (
     <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.medium }]}>
-      <IconButton
-        icon="chevron-left"
-        color="onPrimary"
-        label={t('media.previous')}
-        disabled={index === 0}
-        onPress={() => stepTo(index - 1)}
-      />
+      {hasSeveral && (
+        <IconButton
+          icon="chevron-left"
+          color="onPrimary"
+          label={t('media.previous')}
+          disabled={index === 0}
+          onPress={() => stepTo(index - 1)}
+        />
+      )}
       <View style={styles.texts}>
         <Text variant="bodySmall" color="onPrimary" align="center">
           {images[index].caption}
         </Text>
-        <Text variant="caption" color="onPrimary" align="center">
-          {t('media.place', { number: index + 1, total: images.length })}
-        </Text>
+        {hasSeveral && (
+          <Text variant="caption" color="onPrimary" align="center">
+            {t('media.place', { number: index + 1, total: images.length })}
+          </Text>
+        )}
       </View>
-      <IconButton
-        icon="chevron-right"
-        color="onPrimary"
-        label={t('media.next')}
-        disabled={index === images.length - 1}
-        onPress={() => stepTo(index + 1)}
-      />
+      {hasSeveral && (
+        <IconButton
+          icon="chevron-right"
+          color="onPrimary"
+          label={t('media.next')}
+          disabled={index === images.length - 1}
+          onPress={() => stepTo(index + 1)}
+        />
+      )}
     </View>
   );
 

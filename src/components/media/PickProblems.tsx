@@ -7,14 +7,15 @@ import { Notice } from '../Notice';
 export function PickProblems({ problems }: { problems: PickProblem[] }) {
   const { t } = useTranslation();
   const { permissions } = useDevice();
+  const openSettings = { label: t('permissions.openSettings'), onPress: permissions.openSettings };
 
   return problems.map((problem, index) =>
-    problem === 'accessRefused' ? (
+    typeof problem === 'string' ? (
       <Notice
         key={index}
         tone="caution"
-        message={t('media.accessRefused')}
-        action={{ label: t('permissions.openSettings'), onPress: permissions.openSettings }}
+        message={t(`media.problems.${problem}`)}
+        action={problem === 'refused' ? openSettings : undefined}
       />
     ) : (
       <Notice

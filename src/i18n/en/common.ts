@@ -57,4 +57,8 @@ export const permissions = {
     title: 'Use your location?',
     reason: 'Lagan uses your location only to centre the map. It is never stored or sent to us.',
   },
+  camera: {
+    title: 'Use your camera?',
+    reason: 'Lagan uses the camera only when you photograph evidence. Only you can see the photos.',
+  },
 };

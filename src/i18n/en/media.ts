@@ -8,5 +8,9 @@ export const media = {
   uploading: 'Uploading',
   pending: 'Pending upload',
   failed: 'Upload failed',
-  accessRefused: 'Lagan has no access to your camera or photos.',
+  problems: {
+    refused: 'Lagan has no access to your camera or photos.',
+    noCamera: 'This device has no camera that Lagan can use.',
+    pickerFailed: 'This phone could not hand over the file. Try again.',
+  },
 };

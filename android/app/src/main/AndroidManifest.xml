@@ -3,10 +3,15 @@
 
     <uses-permission android:name="android.permission.INTERNET" />
     <uses-permission android:name="android.permission.ACCESS_COARSE_LOCATION" />
+    <!-- Leave CAMERA out: the camera app takes the photos, and fails if it is declared but not granted. -->
 
-    <!-- react-native-fs brings these in, but the app only uses its own folder. -->
+    <!-- react-native-fs and react-native-blob-util bring these in, but the app only uses its own folder. -->
     <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
     <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
+
+    <!-- react-native-blob-util brings these in for downloads, but it only opens local PDFs here. -->
+    <uses-permission android:name="android.permission.WAKE_LOCK" tools:node="remove" />
+    <uses-permission android:name="android.permission.DOWNLOAD_WITHOUT_NOTIFICATION" tools:node="remove" />
 
     <application
       android:name=".MainApplication"
