@@ -2,8 +2,10 @@ import { wrapLongitude, type Position } from '@lagan/domain/positions';
 import { useEffect, useEffectEvent, useImperativeHandle, useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import {
+  hasInside,
   isDrawable,
   type Camera,
+  type MapMarker,
   type MapViewProps,
   type Viewport,
 } from '../../src/device/MapView';
@@ -33,9 +35,18 @@ function Surface({ label, children }: SurfaceProps) {
   return <View aria-label={label}>{children}</View>;
 }
 
+function Marker({ label, picture, onPress }: Omit<MapMarker, 'key'>) {
+  return (
+    <Pressable role="button" aria-label={label} onPress={() => onPress?.()}>
+      {picture}
+    </Pressable>
+  );
+}
+
 /**
  * A map for Jest. On the element with the map's label, `fireEvent.press(map, position)` taps it
  * and `fireEvent(map, 'move', camera)` pans and zooms it.
+ * `fireEvent(marker, 'dragEnd', position)` drags a marker.
  */
 export function MemoryMapView({
   ref,
@@ -43,6 +54,7 @@ export function MemoryMapView({
   initialCamera,
   markers,
   lines = [],
+  polygons = [],
   isStill,
   onViewportChange,
   onPress,
@@ -57,6 +69,9 @@ export function MemoryMapView({
 
   return (
     <Surface label={label} onMove={isStill ? undefined : setCamera} onPress={onPress}>
+      {polygons.filter(hasInside).map(polygon => (
+        <View key={polygon.key} accessible role="img" aria-label={polygon.label} />
+      ))}
       {lines.filter(isDrawable).map(line => (
         <Pressable
           key={line.key}
@@ -66,15 +81,8 @@ export function MemoryMapView({
           onPress={() => line.onPress?.()}
         />
       ))}
-      {markers.map(marker => (
-        <Pressable
-          key={marker.key}
-          role="button"
-          aria-label={marker.label}
-          onPress={() => marker.onPress?.()}
-        >
-          {marker.picture}
-        </Pressable>
+      {markers.map(({ key, ...marker }) => (
+        <Marker key={key} {...marker} />
       ))}
     </Surface>
   );

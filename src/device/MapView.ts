@@ -22,6 +22,8 @@ export interface MapMarker {
   size: number;
   zIndex?: number;
   onPress?: () => void;
+  /** Makes the marker draggable. On Google's map a drag starts with a long press. */
+  onDragEnd?: (position: Position) => void;
 }
 
 /** Each leg is straight on the map, and takes the shorter way round the world. */
@@ -41,6 +43,21 @@ export function isDrawable(line: MapLine): boolean {
   return line.points.length >= 2;
 }
 
+/** It takes no presses, so a press inside it is a press on the map. */
+export interface MapPolygon {
+  key: string;
+  /** Joined as a line's points are. Fewer than three draw nothing. */
+  ring: Position[];
+  label: string;
+  edgeColor: string;
+  edgeWidth: number;
+  fillColor: string;
+}
+
+export function hasInside(polygon: MapPolygon): boolean {
+  return polygon.ring.length >= 3;
+}
+
 export interface MapHandle {
   flyTo(camera: Camera): void;
 }
@@ -51,6 +68,7 @@ export interface MapViewProps {
   initialCamera: Camera;
   markers: MapMarker[];
   lines?: MapLine[];
+  polygons?: MapPolygon[];
   /** A still map ignores gestures, so that the page around it can scroll. */
   isStill?: boolean;
   /** Space under the app's own controls, in dp. It keeps Google's logo and the centre clear. */

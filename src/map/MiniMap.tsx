@@ -1,7 +1,7 @@
 import type { Position } from '@lagan/domain/positions';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import type { MapHandle, MapLine, MapMarker } from '../device/MapView';
+import type { MapHandle, MapLine, MapMarker, MapPolygon } from '../device/MapView';
 import { cameraAround } from '../services/pins/cameras';
 import { radius, sizes, spacing } from '../styles/spacing';
 import { FramedMap } from './FramedMap';
@@ -11,6 +11,7 @@ interface Props {
   framed: Position[];
   markers?: MapMarker[];
   lines?: MapLine[];
+  polygons?: MapPolygon[];
 }
 
 // These keep a marker at the edge whole, inside the page's margins and below the map's banner.
@@ -18,7 +19,7 @@ const SIDE_MARGIN = spacing.wide + sizes.touchTarget / 2;
 const END_MARGIN = spacing.huge + spacing.tiny;
 
 /** A still map that keeps the `framed` positions in view. */
-export function MiniMap({ label, framed, markers = [], lines }: Props) {
+export function MiniMap({ label, framed, markers = [], lines, polygons }: Props) {
   const map = useRef<MapHandle>(null);
   const { width } = useWindowDimensions();
   const { center, zoom } = cameraAround(framed, {
@@ -39,6 +40,7 @@ export function MiniMap({ label, framed, markers = [], lines }: Props) {
       initialCamera={{ center, zoom }}
       markers={markers}
       lines={lines}
+      polygons={polygons}
       style={styles.map}
     />
   );

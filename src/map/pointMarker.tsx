@@ -4,22 +4,25 @@ import { Text } from '../components/Text';
 import type { MapMarker } from '../device/MapView';
 import { colors } from '../styles/colors';
 import { sizes, spacing } from '../styles/spacing';
-import { markerStyles } from './markerStyles';
+import { markerLayers, markerStyles } from './markerStyles';
 
 interface Point {
   number: number;
   label: string;
   position: Position;
+  onDragEnd?: (position: Position) => void;
 }
 
-/** A numbered dot, for a point of a route that is being edited. */
-export function pointMarker({ number, label, position }: Point): MapMarker {
+/** A numbered dot, for a point of a route or zone that is being edited. */
+export function pointMarker({ number, label, position, onDragEnd }: Point): MapMarker {
   return {
     key: `point ${number}`,
     label,
     position,
     // Smaller than a touch target, because a tap on a marker cannot add the next point.
     size: sizes.iconLarge,
+    zIndex: markerLayers.point,
+    onDragEnd,
     picture: (
       <View style={styles.square}>
         <View style={[markerStyles.disc, styles.dot]}>

@@ -30,6 +30,8 @@ export const colors = {
   cautionBright: '#F57C00',
   cautionTint: '#FFF3E0',
 
+  zoneFill: 'rgba(0, 172, 193, 0.25)',
+  refusedZoneFill: 'rgba(211, 47, 47, 0.15)',
   water: '#B3E5FC',
   land: '#E6EFE9',
   seaBed: '#06224D',

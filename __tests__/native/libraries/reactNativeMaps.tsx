@@ -5,6 +5,7 @@ import { View, type ViewProps } from 'react-native';
 
 export const PROVIDER_GOOGLE = 'google';
 export const Marker = View;
+export const Polygon = View;
 export const Polyline = View;
 
 export const nativeMap = {

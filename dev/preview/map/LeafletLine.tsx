@@ -1,18 +1,8 @@
-import { unwrapPath } from '@lagan/domain/geometry/longitudes';
-import type { Position } from '@lagan/domain/positions';
-import { latLng, Polyline, type LatLng, type Map as LeafletMap } from 'leaflet';
+import { Polyline, type Map as LeafletMap } from 'leaflet';
 import { useEffect, useEffectEvent } from 'react';
 import type { MapLine } from '../../../src/device/MapView';
 import { sizes } from '../../../src/styles/spacing';
-
-/** Leaflet does not repeat a line, so it is drawn in the visible world and the one on each side. */
-function copiesNearView(map: LeafletMap, points: Position[]): LatLng[][] {
-  const path = unwrapPath(points);
-  const visibleWorld = Math.round(map.getCenter().lng / 360);
-  return [visibleWorld - 1, visibleWorld, visibleWorld + 1].map(world =>
-    path.map(({ lat, lon }) => latLng(lat, lon + 360 * world)),
-  );
-}
+import { copiesNearView } from './camera';
 
 export function LeafletLine({ map, line }: { map: LeafletMap; line: MapLine }) {
   const { points, label, color, width } = line;

@@ -1,17 +1,18 @@
 import type { LatLng, Map as LeafletMap } from 'leaflet';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import type { CSSProperties } from 'react';
-import { isDrawable, type MapViewProps } from '../../../src/device/MapView';
+import { hasInside, isDrawable, type MapViewProps } from '../../../src/device/MapView';
 import { colors } from '../../../src/styles/colors';
 import { leafletCenter, readViewport, toPosition } from './camera';
 import { createMap, hasBeenShown } from './createMap';
 import { LeafletLine } from './LeafletLine';
 import { LeafletMarker } from './LeafletMarker';
+import { LeafletPolygon } from './LeafletPolygon';
 
 const FLIGHT_SECONDS = 0.4;
 
 export function LeafletMapView({ ref, ...props }: MapViewProps) {
-  const { label, markers, lines = [], padding, onViewportChange, onPress } = props;
+  const { label, markers, lines = [], polygons = [], padding, onViewportChange, onPress } = props;
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<LeafletMap | null>(null);
 
@@ -49,6 +50,10 @@ export function LeafletMapView({ ref, ...props }: MapViewProps) {
   return (
     <>
       <div ref={container} role="region" aria-label={label} style={fillParent} />
+      {map &&
+        polygons
+          .filter(hasInside)
+          .map(polygon => <LeafletPolygon key={polygon.key} map={map} polygon={polygon} />)}
       {map &&
         lines.filter(isDrawable).map(line => <LeafletLine key={line.key} map={map} line={line} />)}
       {map && markers.map(marker => <LeafletMarker key={marker.key} map={map} marker={marker} />)}

@@ -1,4 +1,4 @@
-import { longitudeNear } from '@lagan/domain/geometry/longitudes';
+import { longitudeNear, unwrapPath } from '@lagan/domain/geometry/longitudes';
 import { wrapLongitude, type Position } from '@lagan/domain/positions';
 import {
   latLng,
@@ -23,6 +23,15 @@ export function toPosition({ lat, lng }: LatLng): Position {
 /** Leaflet's longitudes run on past 180, one copy of the world after another. */
 export function inVisibleWorld(map: LeafletMap, { lat, lon }: Position): LatLng {
   return latLng(lat, longitudeNear(map.getCenter().lng, lon));
+}
+
+/** Leaflet does not repeat a path, so it is drawn in the visible world and the one on each side. */
+export function copiesNearView(map: LeafletMap, points: Position[]): LatLng[][] {
+  const path = unwrapPath(points);
+  const visibleWorld = Math.round(map.getCenter().lng / 360);
+  return [visibleWorld - 1, visibleWorld, visibleWorld + 1].map(world =>
+    path.map(({ lat, lon }) => latLng(lat, lon + 360 * world)),
+  );
 }
 
 /** Where Leaflet must centre for the camera's centre to be in the middle of the padded area. */

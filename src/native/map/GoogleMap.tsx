@@ -1,9 +1,10 @@
 import { useImperativeHandle, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapView, { PROVIDER_GOOGLE, type Details, type MapPressEvent } from 'react-native-maps';
-import { isDrawable, type MapViewProps, type Viewport } from '../../device/MapView';
+import { hasInside, isDrawable, type MapViewProps, type Viewport } from '../../device/MapView';
 import { toBounds, toCamera, toGoogleCamera, toPosition } from './coordinates';
 import { GoogleLine } from './GoogleLine';
+import { GooglePolygon } from './GooglePolygon';
 import { mapStyle } from './mapStyle';
 import { PictureMarker } from './PictureMarker';
 import { useFlights } from './useFlights';
@@ -28,6 +29,7 @@ export function GoogleMap({
   initialCamera,
   markers,
   lines = [],
+  polygons = [],
   isStill = false,
   padding,
   onViewportChange,
@@ -85,6 +87,9 @@ export function GoogleMap({
         onPress={handlePress}
         onPoiClick={({ nativeEvent }) => onPress?.(toPosition(nativeEvent.coordinate))}
       >
+        {polygons.filter(hasInside).map(polygon => (
+          <GooglePolygon key={polygon.key} polygon={polygon} />
+        ))}
         {lines.filter(isDrawable).map(line => (
           <GoogleLine key={line.key} line={line} />
         ))}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Marker } from 'react-native-maps';
 import type { MapMarker } from '../../device/MapView';
-import { toLatLng } from './coordinates';
+import { toLatLng, toPosition } from './coordinates';
 
 const centerAnchor = { x: 0.5, y: 0.5 };
 
@@ -16,9 +16,11 @@ export function PictureMarker({ marker }: { marker: MapMarker }) {
       accessibilityRole={marker.onPress ? 'button' : 'image'}
       anchor={centerAnchor}
       coordinate={toLatLng(marker.position)}
+      draggable={marker.onDragEnd !== undefined}
       tracksViewChanges={!isLaidOut}
       zIndex={marker.zIndex}
       onPress={() => marker.onPress?.()}
+      onDragEnd={({ nativeEvent }) => marker.onDragEnd?.(toPosition(nativeEvent.coordinate))}
     >
       <View
         collapsable={false}

@@ -2,13 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { ScreenStatusBar } from '../../components/ScreenStatusBar';
 import { FramedMap } from '../../map/FramedMap';
+import { useTopControlsHeight } from '../../map/useTopControlsHeight';
 import type { ScreenProps } from '../../navigation/routes';
 import { MyLocation } from './MyLocation';
 import { PinStatus } from './PinStatus';
 import { SearchResults } from './SearchResults';
 import { SelectionCard } from './SelectionCard';
 import { ShownRecord } from './ShownRecord';
-import { TopControls, useTopControlsHeight } from './TopControls';
+import { TopControls } from './TopControls';
 import { useExplore } from './useExplore';
 
 export function ExploreScreen({ route }: ScreenProps<'Explore'>) {

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { Page } from '../../components/Page';
 import { RecordList } from '../../components/records/RecordList';
 import { useBackButton } from '../../hooks/useBackButton';
-import { useTopControlsHeight } from './TopControls';
 
 interface Props {
   search: string;

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RoundButton } from '../../components/RoundButton';
 import { SearchBox } from '../../components/SearchBox';
+import { useTopControlsHeight } from '../../map/useTopControlsHeight';
 import { isFiltering, type MapFilter } from '../../services/pins/mapFilter';
 import type { MapContents } from '../../services/pins/matches';
 import { colors } from '../../styles/colors';
@@ -17,11 +17,6 @@ interface Props {
   contents: MapContents;
   filter: MapFilter;
   onFilterChange: (filter: MapFilter) => void;
-}
-
-/** From the top of the screen to the foot of the controls. */
-export function useTopControlsHeight(): number {
-  return useSafeAreaInsets().top + spacing.medium + sizes.touchTarget;
 }
 
 export function TopControls({ search, onSearchChange, contents, filter, onFilterChange }: Props) {

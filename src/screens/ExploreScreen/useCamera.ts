@@ -1,13 +1,11 @@
 import type { Position } from '@lagan/domain/positions';
 import { useEffect, useRef, useState } from 'react';
 import type { Camera, MapHandle, Viewport } from '../../device/MapView';
+import { openingCamera } from '../../map/openingCamera';
 import { cameraAround, cameraShowingMatches } from '../../services/pins/cameras';
 import { noFilter, type MapFilter } from '../../services/pins/mapFilter';
 import { isAnyInView, matchesOf, type MapContents } from '../../services/pins/matches';
 import type { Frame } from '../../services/pins/world';
-
-/** Western Europe, until there are pins to frame. */
-const openingCamera: Camera = { center: { lat: 44, lon: -8 }, zoom: 3 };
 
 const BAY_ZOOM = 10;
 

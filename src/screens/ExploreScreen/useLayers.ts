@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import type { Viewport } from '../../device/MapView';
 import { useFeatureLayer } from '../../map/useFeatureLayer';
 import { useWreckMarkers } from '../../map/useWreckMarkers';
+import { useZoneLayer } from '../../map/useZoneLayer';
 import type { Cluster } from '../../services/pins/clusters';
 import type { MapFilter } from '../../services/pins/mapFilter';
 import { matchesOf, type MapContents } from '../../services/pins/matches';
@@ -37,6 +38,7 @@ export function useLayers(layers: Layers) {
     selected: selection.features.length === 1 ? selection.features[0] : null,
     onPress: onPick,
   });
+  const polygons = useZoneLayer(viewport);
 
-  return { lines, markers: [...markers, ...wreckMarkers] };
+  return { polygons, lines, markers: [...markers, ...wreckMarkers] };
 }
