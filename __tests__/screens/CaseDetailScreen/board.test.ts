@@ -68,6 +68,9 @@ test.each([
 
   await chooseFromMenu(title, action);
 
+  // The list reuses its rows in any order, so only a fresh one reads from top to bottom.
+  await openTab('Notes');
+  await openTab('Board');
   await waitFor(() => expect(shownTitles()).toEqual(order));
 });
 
