@@ -26,13 +26,14 @@ export interface FakeApi extends LocalApi, FakeNetwork {
 export async function createFakeApi(): Promise<FakeApi> {
   const mails: Mail[] = [];
   const surroundings = createFakeSurroundings(mails);
+  const media = createMemoryMediaStore();
   const backend: Backend = {
     ...surroundings,
     accounts: createMemoryAccountStore(),
     counters: createMemoryCounterStore(),
     records: createMemoryRecordStore(),
-    cases: createMemoryCaseStore(),
-    media: createMemoryMediaStore(),
+    cases: createMemoryCaseStore(media),
+    media,
     files: createMemoryFileStore(surroundings.clock),
     checkHealth: async () => true,
   };

@@ -7,13 +7,14 @@ import type {
   Revision,
 } from '@lagan/server/cases/CaseStore';
 import { outlineOf } from '@lagan/server/cases/outlines';
+import type { MemoryMediaStore } from './memoryMediaStore';
 
 function asSelected(entry: Entry, { caseIdsInFull, itemIdsInFull }: CaseSelection): Entry {
   const isInFull = caseIdsInFull.includes(entry.caseId) || itemIdsInFull.includes(entry.id);
   return entry.item && !isInFull ? { ...entry, item: outlineOf(entry.item) } : entry;
 }
 
-function createAccountCases(): CaseWriter {
+function createAccountCases(ownerId: string, media: MemoryMediaStore): CaseWriter {
   const revisions: Revision[] = [];
   const rows = new Map<string, Entry & { revision: Revision }>();
   const answersById = new Map<string, Answer>();
@@ -33,24 +34,32 @@ function createAccountCases(): CaseWriter {
       [...rows.values()]
         .filter(row => selection.caseIds.includes(row.caseId))
         .map(row => asSelected(row, selection)),
+    findItem: async (caseId, id) => rows.get(`${caseId}/${id}`)?.item ?? undefined,
     listAnswers: async editIds => editIds.flatMap(editId => answersById.get(editId) ?? []),
     countCases: async () => [...rows.values()].filter(row => row.item?.type === 'case').length,
+    countEvidenceBytes: async () =>
+      media.listEvidenceFiles(ownerId).reduce((total, file) => total + file.sizeBytes, 0),
+    addEvidenceFile: media.addEvidenceFile,
 
     async addRevision(revision, entries, answers) {
       revisions.push(revision);
       entries.forEach(entry => rows.set(`${entry.caseId}/${entry.id}`, { ...entry, revision }));
       answers.forEach(answer => answersById.set(answer.editId, answer));
+      media
+        .listEvidenceFiles(ownerId)
+        .filter(file => !rows.get(`${file.caseId}/${file.evidenceId}`)?.item)
+        .forEach(media.remove);
     },
   };
 }
 
-export function createMemoryCaseStore(): CaseStore {
+export function createMemoryCaseStore(media: MemoryMediaStore): CaseStore {
   const casesByOwner = new Map<string, CaseWriter>();
   let lastTurn: Promise<unknown> = Promise.resolve();
 
   // Taking turns stands in for both the database's lock and its snapshots.
   function inTurn<Result>(ownerId: string, work: (cases: CaseWriter) => Promise<Result>) {
-    const cases = casesByOwner.get(ownerId) ?? createAccountCases();
+    const cases = casesByOwner.get(ownerId) ?? createAccountCases(ownerId, media);
     casesByOwner.set(ownerId, cases);
     const result = lastTurn.then(() => work(cases));
     lastTurn = Promise.allSettled([result]);

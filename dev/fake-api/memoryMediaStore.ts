@@ -3,7 +3,14 @@ import type { MediaStore, StoredMedia } from '@lagan/server/media/MediaStore';
 
 type Row = StoredMedia & { position: number };
 
-export function createMemoryMediaStore(): MediaStore {
+/** With what the case store needs, which in PostgreSQL it gets from sharing a database. */
+export interface MemoryMediaStore extends MediaStore {
+  listEvidenceFiles(ownerId: string): StoredMedia[];
+  addEvidenceFile(media: StoredMedia): Promise<'added' | 'id-taken'>;
+  remove(media: StoredMedia): void;
+}
+
+export function createMemoryMediaStore(): MemoryMediaStore {
   const rows = new Map<string, Row>();
   const usedIds = new Set<string>();
   const removedKeys = new Set<string>();
@@ -13,7 +20,12 @@ export function createMemoryMediaStore(): MediaStore {
     return [...rows.values()].filter(row => row.recordId === recordId);
   }
 
-  function remove({ id, storageKey }: Row) {
+  function insert(row: Row) {
+    rows.set(row.id, row);
+    usedIds.add(row.id);
+  }
+
+  function remove({ id, storageKey }: StoredMedia) {
     rows.delete(id);
     removedKeys.add(storageKey);
   }
@@ -30,11 +42,21 @@ export function createMemoryMediaStore(): MediaStore {
   }
 
   return {
+    remove,
     find: async id => rows.get(id) ?? null,
+    listEvidenceFiles: ownerId => [...rows.values()].filter(row => row.ownerId === ownerId),
+
+    async addEvidenceFile(media) {
+      if (usedIds.has(media.id)) {
+        return 'id-taken';
+      }
+      insert({ ...media, position: 0 });
+      return 'added';
+    },
 
     async listForRecords(recordIds) {
       return [...rows.values()]
-        .filter(row => recordIds.includes(row.recordId))
+        .filter(row => row.recordId !== null && recordIds.includes(row.recordId))
         .sort((first, second) => first.position - second.position);
     },
 
@@ -50,8 +72,7 @@ export function createMemoryMediaStore(): MediaStore {
         ofSameKind.forEach(remove);
       }
       const position = media.kind === 'image' ? makeRoom(ofSameKind, wantedPosition) : 0;
-      rows.set(media.id, { ...media, position });
-      usedIds.add(media.id);
+      insert({ ...media, position });
       return 'added';
     },
 

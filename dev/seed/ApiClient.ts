@@ -7,6 +7,8 @@ import {
   type recordContentSchema,
 } from '@lagan/domain/archive/record';
 import type { wreckSchema } from '@lagan/domain/archive/wreck';
+import type { Intent } from '@lagan/domain/cases/edits';
+import { editAnswersSchema } from '@lagan/domain/cases/sync';
 import { mediaFileSchema, type MediaFile } from '@lagan/domain/media';
 import type { z } from 'zod';
 
@@ -19,6 +21,14 @@ interface Upload {
   caption?: string;
   /** An image's place in the gallery. Without one it goes last. */
   position?: number;
+}
+
+interface EvidenceUpload {
+  /** The evidence's `mediaFileId`. */
+  id: string;
+  caseId: string;
+  evidenceId: string;
+  bytes: Uint8Array;
 }
 
 /** One account's calls to a running API, for the seed and the browser journeys. */
@@ -51,11 +61,27 @@ export class ApiClient {
   }
 
   async upload({ recordId, bytes, caption = '', position }: Upload): Promise<MediaFile> {
+    const place = position ?? (await this.read(recordId)).images.length;
+    return this.postFile({ id: randomUUID(), recordId, caption, position: String(place) }, bytes);
+  }
+
+  uploadEvidence({ bytes, ...fields }: EvidenceUpload): Promise<MediaFile> {
+    return this.postFile(fields, bytes);
+  }
+
+  async editCases(intents: Intent[]): Promise<void> {
+    const now = new Date().toISOString();
+    const edits = intents.map(intent => ({ ...intent, id: randomUUID(), madeAt: now }));
+    const reply = await this.postJson('cases/edits', { sentAt: now, edits });
+    const refused = editAnswersSchema.parse(reply).answers.find(answer => answer.refusal);
+    if (refused) {
+      throw new Error(`An edit was refused: ${refused.refusal}`);
+    }
+  }
+
+  private async postFile(fields: Record<string, string>, bytes: Uint8Array): Promise<MediaFile> {
     const form = new FormData();
-    form.append('id', randomUUID());
-    form.append('recordId', recordId);
-    form.append('caption', caption);
-    form.append('position', String(position ?? (await this.read(recordId)).images.length));
+    Object.entries(fields).forEach(([name, value]) => form.append(name, value));
     form.append('file', new Blob([new Uint8Array(bytes)]));
     return mediaFileSchema.parse(await this.send('POST', 'media', form));
   }

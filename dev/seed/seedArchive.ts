@@ -13,7 +13,10 @@ async function publishOnce(curator: ApiClient, facts: RecordFacts): Promise<Arch
   return existing === undefined ? curator.publish(facts) : curator.read(existing.id);
 }
 
-function findByTitle(records: ArchiveRecord[], title: string): ArchiveRecord {
+export function findByTitle<Found extends { title: string }>(
+  records: Found[],
+  title: string,
+): Found {
   const found = records.find(record => record.title === title);
   if (found === undefined) {
     throw new Error(`The seed has no record titled "${title}".`);

@@ -3,6 +3,7 @@ import { testLogins } from '../testLogins';
 import { ApiClient } from './ApiClient';
 import { createTestAccounts } from './createTestAccounts';
 import { seedArchive } from './seedArchive';
+import { seedCase } from './seedCase';
 
 // An empty table, made last. Being in the database, it goes when the database is dropped.
 const FINISHED_MARK = 'seeded';
@@ -20,6 +21,10 @@ export async function seedOnce(apiUrl: string, databaseUrl: string, { accountsOn
       const curator = new ApiClient(apiUrl);
       await curator.signIn(testLogins.curator);
       await seedArchive(curator);
+
+      const researcher = new ApiClient(apiUrl);
+      await researcher.signIn(testLogins.researcher);
+      await seedCase(researcher);
     }
     await database.schema.createTable(FINISHED_MARK).addColumn('mark', 'boolean').execute();
   } finally {

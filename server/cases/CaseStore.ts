@@ -1,5 +1,6 @@
 import type { CaseItem } from '@lagan/domain/cases/items';
 import type { EditAnswers } from '@lagan/domain/cases/sync';
+import type { StoredMedia } from '../media/MediaStore';
 
 export type Answer = EditAnswers['answers'][number];
 
@@ -31,12 +32,16 @@ export interface CaseReader {
   /** The entries last changed after the revision `since`, up to and including `until`. */
   listChanged(since: number, until: number): Promise<Entry[]>;
   listEntries(selection: CaseSelection): Promise<Entry[]>;
+  findItem(caseId: string, id: string): Promise<CaseItem | undefined>;
   listAnswers(editIds: string[]): Promise<Answer[]>;
   countCases(): Promise<number>;
+  countEvidenceBytes(): Promise<number>;
 }
 
 export interface CaseWriter extends CaseReader {
   addRevision(revision: Revision, entries: Entry[], answers: Answer[]): Promise<void>;
+  /** The media is removed when its evidence is deleted. */
+  addEvidenceFile(media: StoredMedia): Promise<'added' | 'id-taken'>;
 }
 
 /** Each method gives a view of one account's cases, in which no other account's exist. */

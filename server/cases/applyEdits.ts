@@ -1,6 +1,7 @@
 import type { Edit } from '@lagan/domain/cases/edits';
 import type { EditAnswers, EditBatch } from '@lagan/domain/cases/sync';
 import type { Backend } from '../Backend';
+import { tidyAfterRemoval } from '../media/sweep';
 import type { Answer, CaseReader } from './CaseStore';
 import { correctTime } from './correctTime';
 import { EditedCases } from './EditedCases';
@@ -49,19 +50,24 @@ async function applyEachOnce(reader: CaseReader, edits: SentEdit[]) {
   return { answers, newAnswers, changed: cases.changedEntries() };
 }
 
-export function applyEdits(
-  { cases, clock }: Backend,
+export async function applyEdits(
+  backend: Backend,
   ownerId: string,
   batch: EditBatch,
 ): Promise<EditAnswers> {
   // The clock is read first, so that a wait for the account's lock makes no edit look newer.
-  const edits = onServerClock(batch, clock.now());
+  const edits = onServerClock(batch, backend.clock.now());
 
-  return cases.write(ownerId, async writer => {
+  const result = await backend.cases.write(ownerId, async writer => {
     await requireKnownRevision(writer, batch.after);
     const { answers, newAnswers, changed } = await applyEachOnce(writer, edits);
     const revision = await nextRevision(writer);
     await writer.addRevision(revision, changed, newAnswers);
     return { answers, cursor: revision.token };
   });
+
+  if (edits.filter(isReadable).some(edit => edit.action === 'delete')) {
+    await tidyAfterRemoval(backend);
+  }
+  return result;
 }

@@ -2,9 +2,16 @@ import { editedItemId, type Edit } from '@lagan/domain/cases/edits';
 import type { CaseItem } from '@lagan/domain/cases/items';
 import type { CaseSelection } from './CaseStore';
 
-/** An item without its long text. A case's notes can hold tens of megabytes that no rule reads. */
+/** An item without its long text or shape. A case can hold tens of megabytes that no rule reads. */
 export function outlineOf(item: CaseItem): CaseItem {
-  return item.type === 'note' ? { ...item, body: '', earlierVersions: [] } : item;
+  switch (item.type) {
+    case 'note':
+      return { ...item, body: '', earlierVersions: [] };
+    case 'zone':
+      return { ...item, polygon: [] };
+    default:
+      return item;
+  }
 }
 
 /** A deletion may read or rewrite any note in its case. Other edits need only their own in full. */

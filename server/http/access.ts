@@ -24,6 +24,12 @@ export function bearerToken(request: FastifyRequest): string {
   return token;
 }
 
+export function requireCurator(user: User) {
+  if (!user.isCurator) {
+    throw new Refusal('curators_only', 'Only curators can do this.');
+  }
+}
+
 /** Checks each route's `access` before its body is read. */
 export function enforceAccess(server: FastifyInstance, backend: Backend) {
   server.decorateRequest('user');
@@ -36,8 +42,8 @@ export function enforceAccess(server: FastifyInstance, backend: Backend) {
     if (access === 'verified' && !request.user.emailVerified) {
       throw new Refusal('unverified', 'Verify your email address first.');
     }
-    if (access === 'curator' && !request.user.isCurator) {
-      throw new Refusal('curators_only', 'Only curators can do this.');
+    if (access === 'curator') {
+      requireCurator(request.user);
     }
   });
 }

@@ -6,6 +6,9 @@ import type { StoredMedia } from './MediaStore';
 import { storedPath } from './storedFiles';
 
 async function maySee({ records }: Backend, media: StoredMedia, reader: User): Promise<boolean> {
+  if (media.recordId === null) {
+    return media.ownerId === reader.id;
+  }
   return reader.isCurator || (await records.find(media.recordId))?.status === 'published';
 }
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { MultipartFields, MultipartFile } from '@fastify/multipart';
 import { recordIdSchema } from '@lagan/domain/archive/commonFields';
+import { uuidSchema } from '@lagan/domain/cases/items';
 import { limits } from '@lagan/domain/limits';
 import { imageLabelSchema, mediaIdSchema } from '@lagan/domain/media';
 import type { FastifyRequest } from 'fastify';
@@ -18,24 +19,35 @@ const formLimits = {
   fileSize: Math.max(...Object.values(limits.uploadBytes)) + 1,
 };
 
-const fieldsSchema = imageLabelSchema.extend({
+const forRecordSchema = imageLabelSchema.extend({
   id: mediaIdSchema.default(() => randomUUID()),
   recordId: recordIdSchema,
   position: z.coerce.number().int().min(0).max(limits.rowsInList).optional(),
 });
 
-export interface Upload extends z.infer<typeof fieldsSchema> {
+const forEvidenceSchema = z.object({
+  id: mediaIdSchema,
+  caseId: uuidSchema,
+  evidenceId: uuidSchema,
+  recordId: z.never('A file belongs to a record or to evidence, not both.').optional(),
+});
+
+export interface Upload {
   content: AsyncIterable<Buffer>;
   /** The least that the file can measure, going by the request's Content-Length. */
   announcedBytes: number;
 }
+
+export type RecordUpload = Upload & z.infer<typeof forRecordSchema>;
+export type EvidenceUpload = Upload & z.infer<typeof forEvidenceSchema>;
 
 function readFields(parts: MultipartFields) {
   const values = Object.values(parts)
     .flat()
     .filter(part => part?.type === 'field')
     .map(field => [field.fieldname, field.value]);
-  const fields = fieldsSchema.safeParse(Object.fromEntries(values));
+  const schema = parts.caseId || parts.evidenceId ? forEvidenceSchema : forRecordSchema;
+  const fields = schema.safeParse(Object.fromEntries(values));
   if (!fields.success) {
     const [{ path, message }] = fields.error.issues;
     const name = path.join('.');
@@ -53,7 +65,7 @@ async function* contentOf({ file }: MultipartFile): AsyncIterable<Buffer> {
 }
 
 /** Reads a multipart request as far as the start of its file. */
-export async function readUpload(request: FastifyRequest): Promise<Upload> {
+export async function readUpload(request: FastifyRequest): Promise<RecordUpload | EvidenceUpload> {
   const part = await request.file({ limits: formLimits }).catch(() => {
     throw incompleteUpload();
   });

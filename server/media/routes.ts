@@ -5,9 +5,10 @@ import { z } from 'zod';
 import type { Backend } from '../Backend';
 import { discardUnreadBody } from '../http/discardUnreadBody';
 import { openMedia } from './downloads';
+import { addEvidenceUpload } from './evidenceUploads';
 import { readUpload } from './readUpload';
 import { toMediaFile } from './recordMedia';
-import { addUpload } from './uploads';
+import { addRecordUpload } from './recordUploads';
 
 const mediaParams = z.object({ id: mediaIdSchema });
 const mediaQuery = z.object({ size: mediaSizeSchema.default('full') });
@@ -18,12 +19,16 @@ export const mediaRoutes: FastifyPluginAsyncZod<Backend> = async (server, backen
   server.post(
     '/media',
     {
-      config: { access: 'curator' },
+      config: { access: 'verified' },
       schema: { response: { 201: mediaFileSchema } },
       onSend: discardUnreadBody,
     },
     async (request, reply) => {
-      const media = await addUpload(backend, await readUpload(request), request.user);
+      const upload = await readUpload(request);
+      const media =
+        'evidenceId' in upload
+          ? await addEvidenceUpload(backend, upload, request.user)
+          : await addRecordUpload(backend, upload, request.user);
       return reply.code(201).send(toMediaFile(media));
     },
   );

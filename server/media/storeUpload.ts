@@ -1,6 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import { mediaSizeSchema, type MediaFile, type MediaKind } from '@lagan/domain/media';
 import pLimit from 'p-limit';
+import { checkDocument } from './checkDocument';
 import { checkModel } from './checkModel';
 import type { FileStore } from './FileStore';
 import type { Upload } from './readUpload';
@@ -9,8 +10,6 @@ import { renderImage } from './renderImage';
 import { deleteStoredFiles, incomingPath, storedPath } from './storedFiles';
 
 type FileFacts = Pick<MediaFile, 'kind' | 'mime' | 'sizeBytes' | 'width' | 'height'>;
-
-const acceptedKinds: MediaKind[] = ['image', 'model'];
 
 // Other images wait on disk. That bounds memory, and leaves two of Node's four threads free.
 const inTurn = pLimit(2);
@@ -28,15 +27,16 @@ async function storeImage(
   return { ...facts, kind: 'image', sizeBytes: copies.full.length };
 }
 
-async function storeModel(
+async function storeUnchanged(
   files: FileStore,
   storageKey: string,
   received: ReceivedFile,
 ): Promise<FileFacts> {
   const { path, format, sizeBytes } = received;
-  await checkModel(files, received);
+  const check = format.kind === 'model' ? checkModel : checkDocument;
+  await check(files, received);
   await files.move(path, storedPath(storageKey, 'full'));
-  return { kind: 'model', mime: format.mime, sizeBytes, width: null, height: null };
+  return { kind: format.kind, mime: format.mime, sizeBytes, width: null, height: null };
 }
 
 /** Stores all of an upload's files under its key, or else none. */
@@ -44,13 +44,14 @@ export async function storeUpload(
   files: FileStore,
   storageKey: string,
   upload: Upload,
+  acceptedKinds: MediaKind[],
 ): Promise<FileFacts> {
   const path = incomingPath(storageKey);
   try {
     const received = await receiveFile(files, path, upload, acceptedKinds);
     return received.format.kind === 'image'
       ? await inTurn(() => storeImage(files, storageKey, received))
-      : await storeModel(files, storageKey, received);
+      : await storeUnchanged(files, storageKey, received);
   } catch (error) {
     await deleteStoredFiles(files, storageKey);
     throw error;

@@ -4,6 +4,9 @@ import type { GeneratedAlways } from 'kysely';
 interface MediaTable {
   id: string;
   recordId: number | null;
+  ownerId: string | null;
+  caseId: string | null;
+  evidenceId: string | null;
   uploadedBy: string | null;
   storageKey: string;
   kind: MediaKind;

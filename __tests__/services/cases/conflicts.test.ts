@@ -94,7 +94,7 @@ test('a change to a deleted note can be saved again as a new note', async () => 
   await phone.change({ type: 'note', body: 'Anchor' });
   await syncInTurn(tablet, phone);
 
-  await saveAgain(phone.book, phone.state.refused);
+  await saveAgain(phone.book, phone.state.refused, 'Recovered');
   await syncInTurn(phone, tablet);
 
   expect(tablet.noteBodies()).toEqual(['Anchor']);
@@ -110,7 +110,7 @@ test("a draft that bears a deleted note's id can be saved again as a new note", 
   await phone.book.save(formIntent(phone.state.cases, draft, undefined, typed));
   await phone.sync();
 
-  await saveAgain(phone.book, phone.state.refused);
+  await saveAgain(phone.book, phone.state.refused, 'Recovered');
   await syncInTurn(phone, tablet);
 
   expect(tablet.noteBodies()).toEqual(['Anchor']);

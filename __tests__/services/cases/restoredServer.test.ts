@@ -1,11 +1,12 @@
 import type { FakeApi } from '../../../dev/fake-api/createFakeApi';
 import { createMemoryCaseStore } from '../../../dev/fake-api/memoryCaseStore';
-import { saveAgain } from '../../../src/services/cases/saveAgain';
+import { createMemoryMediaStore } from '../../../dev/fake-api/memoryMediaStore';
+import { inOrderOfSaving, saveAgain } from '../../../src/services/cases/saveAgain';
 import { replyAfter } from './fates';
 import { syncInTurn, TestPhone, textsOf, twoPhones } from './testPhone';
 
 async function restoreBackupWithNoCases({ backend }: FakeApi) {
-  Object.assign(backend.cases, createMemoryCaseStore());
+  Object.assign(backend.cases, createMemoryCaseStore(createMemoryMediaStore()));
 }
 
 test('what only the phone still holds needs attention', async () => {
@@ -26,7 +27,7 @@ test('saving it again brings a note back with its earlier versions', async () =>
   await restoreBackupWithNoCases(server);
   await phone.sync();
 
-  await saveAgain(phone.book, phone.state.refused);
+  await saveAgain(phone.book, phone.state.refused, 'Recovered');
   const newPhone = new TestPhone(server, token);
   await syncInTurn(phone, newPhone);
 
@@ -37,7 +38,7 @@ test('what another phone has already put back needs no attention', async () => {
   const { server, phone, tablet } = await twoPhones();
   await restoreBackupWithNoCases(server);
   await phone.sync();
-  await saveAgain(phone.book, phone.state.refused);
+  await saveAgain(phone.book, phone.state.refused, 'Recovered');
 
   await syncInTurn(phone, tablet);
 
@@ -52,4 +53,15 @@ test('an edit that the server accepts and then loses in mid-sync is not lost', a
   await phone.sync();
 
   expect(phone.textsNeedingAttention()).toContain('Anchor');
+});
+
+test('saving one note again brings its lost case back with it', async () => {
+  const { server, phone } = await twoPhones();
+  await restoreBackupWithNoCases(server);
+  await phone.sync();
+  const [, note] = inOrderOfSaving(phone.state.refused);
+
+  await saveAgain(phone.book, [note], 'Recovered');
+
+  expect(phone.items()).toMatchObject([{ title: 'Cádiz' }, { body: 'Original' }]);
 });

@@ -29,7 +29,7 @@ async function workADay(writesThatSucceed: number) {
     await phone.addNotes(caseId, 'Cannon');
     savedTexts.push('Cannon');
     await phone.sync();
-    await saveAgain(phone.book, phone.state.refused);
+    await saveAgain(phone.book, phone.state.refused, 'Recovered');
     await phone.sync();
   } catch (error) {
     if (error !== diskError) {
@@ -42,7 +42,7 @@ async function workADay(writesThatSucceed: number) {
 
 async function catchUp(phone: TestPhone, tablet: TestPhone) {
   await phone.sync();
-  await saveAgain(phone.book, phone.state.refused);
+  await saveAgain(phone.book, phone.state.refused, 'Recovered');
   await syncInTurn(phone, tablet);
 }
 

@@ -79,5 +79,14 @@ export function caseClient(getApi: () => TestApi, role: Role = 'researcher') {
 
   const find = async (id: string) => (await pull()).items.find(item => item.id === id);
 
-  return { userId: () => account.user.id, post, get, send, sendInBatches, pull, find };
+  return {
+    userId: () => account.user.id,
+    token: () => account.token,
+    post,
+    get,
+    send,
+    sendInBatches,
+    pull,
+    find,
+  };
 }

@@ -3,7 +3,9 @@ import { createAccount, type Role } from '../../../dev/fake-api/accounts';
 import { samplePng } from '../../../dev/samples/sampleImages';
 import type { TestApi } from '../support/describeApi';
 
-export type UploadFields = Partial<Record<'id' | 'recordId' | 'caption' | 'position', string>>;
+export type UploadFields = Partial<
+  Record<'id' | 'recordId' | 'caption' | 'position' | 'caseId' | 'evidenceId', string>
+>;
 
 export const formType = 'multipart/form-data; boundary=edge';
 const formEnd = Buffer.from('\r\n--edge--\r\n');
@@ -33,8 +35,12 @@ export function mediaClient(getApi: () => TestApi, role: Role) {
     ({ token } = await createAccount(getApi(), { role }));
   });
 
+  return mediaRequests(getApi, () => token);
+}
+
+export function mediaRequests(getApi: () => TestApi, getToken: () => string) {
   async function post(payload: Buffer, contentType = formType) {
-    const headers = { authorization: `Bearer ${token}`, 'content-type': contentType };
+    const headers = { authorization: `Bearer ${getToken()}`, 'content-type': contentType };
     const response = await getApi().server.inject({
       method: 'POST',
       url: '/v1/media',
@@ -61,7 +67,7 @@ export function mediaClient(getApi: () => TestApi, role: Role) {
   }
 
   function download(url: string) {
-    const headers = { authorization: `Bearer ${token}`, 'accept-encoding': 'gzip' };
+    const headers = { authorization: `Bearer ${getToken()}`, 'accept-encoding': 'gzip' };
     return getApi().server.inject({ url, headers });
   }
 

@@ -43,6 +43,15 @@ export function createReader(database: Database, ownerId: string): CaseReader {
         .where('caseId', '=', anyOf(selection.caseIds))
         .execute(),
 
+    async findItem(caseId, id) {
+      const entry = await entries
+        .select('item')
+        .where('caseId', '=', caseId)
+        .where('id', '=', id)
+        .executeTakeFirst();
+      return entry?.item ?? undefined;
+    },
+
     listAnswers: editIds =>
       database
         .selectFrom('caseEditAnswers')
@@ -58,6 +67,15 @@ export function createReader(database: Database, ownerId: string): CaseReader {
         .where('ownerId', '=', ownerId)
         .executeTakeFirstOrThrow();
       return Number(count);
+    },
+
+    async countEvidenceBytes() {
+      const { total } = await database
+        .selectFrom('media')
+        .select(({ fn }) => fn.sum('sizeBytes').as('total'))
+        .where('ownerId', '=', ownerId)
+        .executeTakeFirstOrThrow();
+      return Number(total ?? 0);
     },
   };
 }

@@ -2,6 +2,7 @@ import type { CaseItem } from '@lagan/domain/cases/items';
 import { inBatches } from '@lagan/domain/lists';
 import { sql } from 'kysely';
 import type { Database } from '../../db/Database';
+import { claimMediaId } from '../../media/postgres/mediaRows';
 import type { CaseWriter, Entry } from '../CaseStore';
 import { outlineOf } from '../outlines';
 import { createReader } from './reader';
@@ -83,6 +84,17 @@ async function deleteItems(database: Database, shared: SharedColumns, keys: Key[
 export function createWriter(database: Database, ownerId: string): CaseWriter {
   return {
     ...createReader(database, ownerId),
+
+    async addEvidenceFile(media) {
+      if (!(await claimMediaId(database, media.id))) {
+        return 'id-taken';
+      }
+      await database
+        .insertInto('media')
+        .values({ ...media, recordId: null, position: 0 })
+        .execute();
+      return 'added';
+    },
 
     async addRevision(revision, entries, answers) {
       await database

@@ -4,6 +4,9 @@ const media = sql`
   create table media (
     id uuid primary key,
     record_id integer references records on delete cascade,
+    owner_id uuid,
+    case_id uuid,
+    evidence_id text,
     uploaded_by uuid references users on delete set null,
     storage_key text not null unique,
     kind text not null check (kind in ('image', 'model', 'document')),
@@ -15,7 +18,7 @@ const media = sql`
     position integer not null check (position >= 0),
     arrival bigint generated always as identity,
     -- Each kind of owner has its own column, so that each has a foreign key.
-    constraint has_one_owner check (num_nonnulls(record_id) = 1)
+    constraint has_one_owner check (num_nonnulls(record_id, evidence_id) = 1)
   );
 
   create index media_by_record on media (record_id, position);

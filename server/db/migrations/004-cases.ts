@@ -31,8 +31,9 @@ const items = sql`
     constraint matches_its_row
       check (item @> jsonb_build_object('caseId', case_id, 'id', id, 'type', type)),
     constraint only_case_has_case_id check ((type = 'case') = (id = case_id::text)),
-    -- Saving a note that was read as an outline would lose its text.
-    constraint note_has_text check (type <> 'note' or item ->> 'body' <> '')
+    -- Saving an item that was read as an outline would lose its text or shape.
+    constraint note_has_text check (type <> 'note' or item ->> 'body' <> ''),
+    constraint zone_has_shape check (type <> 'zone' or item -> 'polygon' <> '[]')
   );
 
   create index case_items_by_revision on case_items (owner_id, revision);
@@ -66,8 +67,15 @@ const answers = sql`
   );
 `;
 
+const evidenceFiles = sql`
+  alter table media
+    add constraint one_file_per_evidence unique (owner_id, case_id, evidence_id),
+    add constraint has_evidence foreign key (owner_id, case_id, evidence_id)
+      references case_items match full on delete cascade;
+`;
+
 export async function up(database: Kysely<unknown>): Promise<void> {
-  for (const statements of [revisions, items, deletedItems, answers]) {
+  for (const statements of [revisions, items, deletedItems, answers, evidenceFiles]) {
     await statements.execute(database);
   }
 }

@@ -2,12 +2,12 @@ import type { MediaChanges } from '@lagan/domain/archive/record';
 import { limits } from '@lagan/domain/limits';
 import { sql, type Selectable } from 'kysely';
 import type { Database } from '../../db/Database';
-import type { AddOutcome, StoredMedia } from '../MediaStore';
+import type { AddOutcome, RecordFile, StoredMedia } from '../MediaStore';
 import type { MediaTables } from '../tables';
 
 function toStoredMedia(row: Selectable<MediaTables['media']>): StoredMedia {
   const { recordId, position, arrival, ...media } = row;
-  return { ...media, recordId: String(recordId) };
+  return { ...media, recordId: recordId === null ? null : String(recordId) };
 }
 
 export async function findMedia(database: Database, id: string): Promise<StoredMedia | null> {
@@ -50,14 +50,16 @@ function withRecordLocked<Result>(
   });
 }
 
-async function isIdTaken(transaction: Database, id: string): Promise<boolean> {
+/** False if the id is taken. Otherwise no other transaction can take it until this one ends. */
+export async function claimMediaId(transaction: Database, id: string): Promise<boolean> {
+  await sql`select pg_advisory_xact_lock(hashtext(${id}))`.execute(transaction);
   const rows = await transaction
     .selectFrom('media')
     .select('id')
     .where('id', '=', id)
     .union(transaction.selectFrom('removedMedia').select('id').where('id', '=', id))
     .execute();
-  return rows.length > 0;
+  return rows.length === 0;
 }
 
 /** Gives the position that is now free, or null if the gallery is full. */
@@ -86,14 +88,12 @@ async function makeRoomForImage(transaction: Database, recordId: number, wanted?
 
 export function addMedia(
   database: Database,
-  media: StoredMedia,
+  media: RecordFile,
   wantedPosition?: number,
 ): Promise<AddOutcome> {
   const recordId = Number(media.recordId);
   return withRecordLocked(database, recordId, async transaction => {
-    // The record's lock does not hold back the same id on its way to another record.
-    await sql`select pg_advisory_xact_lock(hashtext(${media.id}))`.execute(transaction);
-    if (await isIdTaken(transaction, media.id)) {
+    if (!(await claimMediaId(transaction, media.id))) {
       return 'id-taken';
     }
     const position =

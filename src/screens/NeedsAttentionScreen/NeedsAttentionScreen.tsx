@@ -7,15 +7,18 @@ import { Page, PageFooter } from '../../components/Page';
 import { useAccount } from '../../contexts/AccountContext';
 import { useAction } from '../../hooks/useAction';
 import { useCaseBook } from '../../hooks/useCases';
-import { inOrderOfSaving, saveAgain, secondTry } from '../../services/cases/saveAgain';
+import { inOrderOfSaving, saveAgain } from '../../services/cases/saveAgain';
+import { secondTry } from '../../services/cases/secondTry';
 import { RefusedCard } from './RefusedCard';
 
 export function NeedsAttentionScreen() {
   const { t } = useTranslation();
   const { caseBook } = useAccount();
   const { cases, refused } = useCaseBook(state => state);
-  const savingAll = useAction(() => saveAgain(caseBook, refused));
-  const canSaveAll = refused.length > 1 && refused.some(({ edit }) => secondTry(cases, edit));
+  const newTitle = t('attention.newTitle');
+  const savingAll = useAction(() => saveAgain(caseBook, refused, newTitle));
+  const canSaveAll =
+    refused.length > 1 && refused.some(each => secondTry(cases, each, newTitle).length > 0);
 
   return (
     <Page>

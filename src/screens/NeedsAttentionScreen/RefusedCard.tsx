@@ -11,7 +11,8 @@ import { useAction } from '../../hooks/useAction';
 import { useCaseBook } from '../../hooks/useCases';
 import { translateRule } from '../../i18n/describeFailure';
 import type { RefusedEdit } from '../../services/cases/caseStorage';
-import { saveAgain, secondTry } from '../../services/cases/saveAgain';
+import { saveAgain } from '../../services/cases/saveAgain';
+import { hasCase, secondTry } from '../../services/cases/secondTry';
 import { useEditWords } from './useEditWords';
 
 export function RefusedCard({ refused }: { refused: RefusedEdit }) {
@@ -20,9 +21,15 @@ export function RefusedCard({ refused }: { refused: RefusedEdit }) {
   const confirm = useConfirm();
   const { edit, reason } = refused;
   const { heading, caseTitle, content } = useEditWords(edit);
-  const canSave = useCaseBook(state => secondTry(state.cases, edit) !== null);
+  const newTitle = t('attention.newTitle');
+  const canSave = useCaseBook(state => secondTry(state.cases, refused, newTitle).length > 0);
+  const hasLostItsCase = useCaseBook(
+    state =>
+      !hasCase(state.cases, edit.caseId) &&
+      !state.refused.some(each => each.edit.action === 'add' && each.edit.item.id === edit.caseId),
+  );
 
-  const saving = useAction(() => saveAgain(caseBook, [refused]));
+  const saving = useAction(() => saveAgain(caseBook, [refused], newTitle));
   const discarding = useAction(async () => {
     if (await confirm(t('attention.discardQuestion', { returnObjects: true }))) {
       await caseBook.discardRefused([edit.id]);
@@ -39,6 +46,11 @@ export function RefusedCard({ refused }: { refused: RefusedEdit }) {
       )}
       <Notice tone="caution" message={translateRule(t, reason)} />
       {content !== '' && <Text selectable>{content}</Text>}
+      {canSave && hasLostItsCase && (
+        <Text variant="bodySmall" color="textSecondary">
+          {t('attention.goesToNewCase', { title: newTitle })}
+        </Text>
+      )}
       <FailureNotice error={saving.error ?? discarding.error} />
       <ButtonRow>
         <Button variant="outlined" label={t('attention.discard')} onPress={discarding.run} />

@@ -1,10 +1,8 @@
-import { ALREADY_DELETED } from '@lagan/domain/cases/decideAdd';
-import type { Edit, Intent } from '@lagan/domain/cases/edits';
-import { adding, overriding } from '@lagan/domain/cases/intents';
-import { changedFieldsSchema, type ItemType } from '@lagan/domain/cases/items';
+import type { Edit } from '@lagan/domain/cases/edits';
+import type { ItemType } from '@lagan/domain/cases/items';
 import type { CaseBook } from './caseBook';
-import type { CaseMap } from './caseMaps';
 import type { RefusedEdit } from './caseStorage';
+import { hasCase, secondTry } from './secondTry';
 
 // Each type may refer only to those before it.
 const typesInOrder: ItemType[] = ['case', 'dossier', 'note', 'zone', 'evidence', 'card'];
@@ -19,44 +17,28 @@ export function inOrderOfSaving(refused: RefusedEdit[]): RefusedEdit[] {
   );
 }
 
-/** How a refused edit's content could be saved now. Null where there is no way. */
-export function secondTry(cases: CaseMap, edit: Edit): Intent | null {
-  const contents = cases.get(edit.caseId);
-  const hasCase = contents?.findOf('case', edit.caseId) !== undefined;
-
-  if (edit.action === 'add' && (hasCase || edit.item.type === 'case')) {
-    const current = contents?.find(edit.item.id);
-    const fields = changedFieldsSchema.safeParse(edit.item).data;
-    return current && fields ? overriding(current, fields) : edit;
-  }
-  if (edit.action === 'update' && hasCase) {
-    const { caseId, itemId, fields } = edit;
-    const current = contents.find(itemId);
-    if (current) {
-      return overriding(current, fields);
-    }
-    if (fields.type === 'note' && fields.body !== undefined) {
-      // The note takes the edit's id, so a try that is repeated after a kill adds no second one.
-      return adding(caseId, { type: 'note', id: edit.id, body: fields.body, dossierItemId: null });
-    }
-  }
-  return null;
+/** An item whose case was refused too brings that case back with it. */
+function withTheirCases(book: CaseBook, chosen: RefusedEdit[]): RefusedEdit[] {
+  const { cases, refused } = book.state.getState();
+  const missingIds = new Set(
+    chosen.map(({ edit }) => edit.caseId).filter(id => !hasCase(cases, id)),
+  );
+  const theirCases = refused.filter(
+    ({ edit }) => edit.action === 'add' && missingIds.has(edit.item.id),
+  );
+  return [...new Set([...theirCases, ...chosen])];
 }
 
-/** A deleted note's id would be refused for ever, so its text becomes a new note. */
-function withUsableId({ edit, reason }: RefusedEdit): Edit {
-  return reason === ALREADY_DELETED && edit.action === 'add' && edit.item.type === 'note'
-    ? { ...edit, item: { ...edit.item, id: edit.id } }
-    : edit;
-}
-
-/** Each entry leaves the list only once its content is safely in the outbox. */
-export async function saveAgain(book: CaseBook, refused: RefusedEdit[]) {
-  for (const edit of inOrderOfSaving(refused).map(withUsableId)) {
-    const intent = secondTry(book.state.getState().cases, edit);
-    if (intent) {
-      await book.save(intent);
-      await book.discardRefused([edit.id]);
+/**
+ * Each entry leaves the list only once its content is safely in the outbox.
+ * `newTitle` names the case, or zone, that takes the place of a deleted one.
+ */
+export async function saveAgain(book: CaseBook, chosen: RefusedEdit[], newTitle: string) {
+  for (const refused of inOrderOfSaving(withTheirCases(book, chosen))) {
+    const intents = secondTry(book.state.getState().cases, refused, newTitle);
+    if (intents.length > 0) {
+      await book.save(...intents);
+      await book.discardRefused([refused.edit.id]);
     }
   }
 }

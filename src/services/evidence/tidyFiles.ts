@@ -53,9 +53,10 @@ async function finishArrived(book: CaseBookState, { uploads, cache }: FilePlaces
 async function requeueLost(book: CaseBookState, { uploads, media }: FilePlaces) {
   const lostIds = fileIdsAddedBy(book.refused).filter(id => !findEvidenceOf(book.confirmed, id));
   for (const fileId of lostIds) {
-    const file = await media.restage(fileId);
+    const file = await media.describeFullCopy(fileId);
     if (file) {
       await uploads.add([{ file, fields: {} }]);
+      await media.restage(file);
     }
   }
 }

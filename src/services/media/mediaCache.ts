@@ -7,8 +7,8 @@ import { ApiError } from '../api/ApiError';
 import type { MediaApi } from '../api/MediaApi';
 import { openCachedFiles, type CachedFiles } from './cachedFiles';
 import { cachedNameOf, formatWith, mediaIdIn } from './fileNames';
-import { findOriginal, keepOriginal, restage } from './originals';
-import type { StagedFile } from './stagedFiles';
+import { describeFullCopy, findOriginal, keepOriginal } from './originals';
+import { stagedPathOf, type StagedFile } from './stagedFiles';
 
 export const DOWNLOADS_AT_ONCE = 4;
 const UNFINISHED_FOLDER = 'downloads';
@@ -27,8 +27,9 @@ export interface MediaCache {
   /** Takes in a file that this phone has uploaded, to save downloading it again. */
   keepOriginal(file: StagedFile): Promise<void>;
   findOriginal(id: string): Promise<string | null>;
-  /** Gives up a file so that it can be uploaded again. Null if no full-size copy is here. */
-  restage(id: string): Promise<StagedFile | null>;
+  describeFullCopy(id: string): Promise<StagedFile | null>;
+  /** Gives up a full copy so that it can be uploaded again. */
+  restage(copy: StagedFile): Promise<void>;
   /** Removes every size of these files. */
   remove(mediaIds: string[]): Promise<void>;
   close(): void;
@@ -116,7 +117,8 @@ export function createMediaCache({ mediaApi, storage, files }: CacheSources): Me
 
     keepOriginal: async file => keepOriginal(await open(), file),
     findOriginal: async id => findOriginal(await open(), id),
-    restage: async id => restage(await open(), id),
+    describeFullCopy: async id => describeFullCopy(await open(), id),
+    restage: async copy => (await open()).moveOut(copy.name, stagedPathOf(copy)),
 
     async remove(mediaIds) {
       const cached = await open();

@@ -27,10 +27,6 @@ export function findOriginal(cached: CachedFiles, id: string): Promise<string> |
   return original && cached.find(original.name);
 }
 
-export async function restage(cached: CachedFiles, id: string): Promise<StagedFile | null> {
-  const file = describeCopy(cached, id, 'original') ?? describeCopy(cached, id, 'full');
-  if (file) {
-    await cached.moveOut(file.name, stagedPathOf(file));
-  }
-  return file;
+export function describeFullCopy(cached: CachedFiles, id: string): StagedFile | null {
+  return describeCopy(cached, id, 'original') ?? describeCopy(cached, id, 'full');
 }
