@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Page } from '../../components/Page';
 import { RecordList } from '../../components/records/RecordList';
 import { useBackButton } from '../../hooks/useBackButton';
+import { useTopControlsHeight } from '../../map/useTopControlsHeight';
 
 interface Props {
   search: string;
