@@ -37,14 +37,6 @@ export function insideTest(ring: Position[], { west, south, east, north }: Box) 
     north + MARGIN_DEGREES,
   ]);
 
-  return ({ lat, lon }: Position): boolean => {
-    const westernmost = lon - 360 * Math.floor((lon - west) / 360);
-    // A zone that spirals round the Earth passes a meridian more than once.
-    for (let unwrapped = westernmost; unwrapped <= east; unwrapped += 360) {
-      if (part.type === 'Polygon' && booleanPointInPolygon([unwrapped, lat], part)) {
-        return true;
-      }
-    }
-    return false;
-  };
+  return ({ lat, lon }: Position): boolean =>
+    part.type === 'Polygon' && booleanPointInPolygon([lon, lat], part);
 }

@@ -45,11 +45,14 @@ function sum(one: Vector, other: Vector): Vector {
   return { x: one.x + other.x, y: one.y + other.y, z: one.z + other.z };
 }
 
+/** Longitudes count from `from`, so an unwrapped one stays unwrapped and a meridian stays exact. */
 export function greatCircleMiddle(from: Position, to: Position): Position {
-  const { x, y, z } = sum(vectorOf(from), vectorOf(to));
+  const start = vectorOf({ lat: from.lat, lon: 0 });
+  const end = vectorOf({ lat: to.lat, lon: to.lon - from.lon });
+  const { x, y, z } = sum(start, end);
   return {
     lat: Math.atan2(z, Math.hypot(x, y)) / RADIANS_PER_DEGREE,
-    lon: Math.atan2(y, x) / RADIANS_PER_DEGREE,
+    lon: from.lon + Math.atan2(y, x) / RADIANS_PER_DEGREE,
   };
 }
 

@@ -1,5 +1,5 @@
 import type { Position } from '../positions';
-import { legsOf, longitudeNear, type Leg } from './longitudes';
+import { legsOf, type Leg } from './longitudes';
 import { greatCircleMiddle } from './sphere';
 
 // Steps grow with the zone, so that a ring of any size stays quick to draw and to measure.
@@ -32,8 +32,7 @@ export function zoneRing(polygon: Position[]): Position[] {
   function follow(leg: Leg, halvings: number) {
     const { from, to } = leg;
     if (degreesAlong(leg) > step && halvings < MOST_HALVINGS) {
-      const { lat, lon } = greatCircleMiddle(from, to);
-      const middle = { lat, lon: longitudeNear((from.lon + to.lon) / 2, lon) };
+      const middle = greatCircleMiddle(from, to);
       follow({ from, to: middle }, halvings + 1);
       follow({ from: middle, to }, halvings + 1);
     } else {

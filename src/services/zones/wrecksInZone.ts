@@ -1,13 +1,14 @@
-import { boxAround, insideTest } from '@lagan/domain/geometry/insideRing';
-import { zoneEdges, zoneRing } from '@lagan/domain/geometry/zoneRing';
+import { boxAround } from '@lagan/domain/geometry/insideRing';
+import { zoneProblem } from '@lagan/domain/geometry/polygonSchema';
+import { zoneRing } from '@lagan/domain/geometry/zoneRing';
 import type { Position } from '@lagan/domain/positions';
 import { createPacer } from '../pacing';
 import { pinAt, type IndexedPage, type Pin } from '../pins/indexedPage';
 import { noFilter } from '../pins/mapFilter';
 import { scanPins, stopIfAbandoned } from '../pins/pinQueries';
 import { areaWithin } from '../pins/world';
+import { tiledInsideTest } from './tiledInsideTest';
 
-const STRIP_COUNT = 64;
 const TESTS_IN_STEP = 100;
 
 interface ZoneQuery {
@@ -28,29 +29,16 @@ interface PinPlace {
   row: number;
 }
 
-/** Cuts the zone into strips from south to north, and tests a position against its own strip. */
-async function insideTestByStrips(ring: Position[], endStep: () => Promise<void>) {
-  const box = boxAround(ring);
-  const height = (box.north - box.south) / STRIP_COUNT;
-  const tests: ReturnType<typeof insideTest>[] = [];
-  for (let strip = 0; strip < STRIP_COUNT; strip++) {
-    const south = box.south + strip * height;
-    tests.push(insideTest(ring, { ...box, south, north: south + height }));
-    await endStep();
-  }
-
-  return (position: Position): boolean => {
-    const strip = Math.min(Math.floor((position.lat - box.south) / height), STRIP_COUNT - 1);
-    return strip >= 0 && tests[strip](position);
-  };
-}
-
 async function pinsInside({ pages, polygon, signal }: ZoneQuery): Promise<PinPlace[]> {
   const pace = createPacer();
   const endStep = () => pace().then(() => stopIfAbandoned(signal));
 
+  if (zoneProblem(polygon)) {
+    return [];
+  }
+  await endStep();
   const ring = zoneRing(polygon);
-  const isInside = await insideTestByStrips(ring, endStep);
+  const isInside = await tiledInsideTest(ring, endStep);
 
   const inBox: PinPlace[] = [];
   const area = areaWithin(boxAround(ring));
@@ -69,8 +57,11 @@ async function pinsInside({ pages, polygon, signal }: ZoneQuery): Promise<PinPla
   return inside;
 }
 
-/** The wrecks inside a zone or on its outline. The UI gets its turns while they are sought. */
+/**
+ * The wrecks inside a zone or on its outline. The UI gets its turns while they are sought.
+ * A shape that would be refused has no inside, and so holds none.
+ */
 export async function wrecksInZone(query: ZoneQuery): Promise<WrecksInZone> {
-  const found = zoneEdges(query.polygon).length < 3 ? [] : await pinsInside(query);
+  const found = await pinsInside(query);
   return { count: found.length, pinAt: index => pinAt(found[index].page, found[index].row) };
 }
