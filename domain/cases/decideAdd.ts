@@ -56,7 +56,8 @@ function itemAddedBy(
   { id, caseId, madeAt, item }: EditOf<'add'>,
 ): CaseItem {
   const fields = Object.keys(item).filter(field => field !== 'id' && field !== 'type');
-  const stamps = Object.fromEntries(fields.map(field => [field, { editId: id, madeAt }]));
+  const stamp = { editId: id, madeAt };
+  const stamps = Object.fromEntries(fields.map(field => [field, stamp]));
   const bookkeeping = { caseId, createdAt: madeAt, updatedAt: madeAt, stamps };
 
   switch (item.type) {
@@ -70,6 +71,7 @@ function itemAddedBy(
       return {
         ...item,
         ...bookkeeping,
+        stamps: { ...stamps, column: stamp },
         column: FIRST_COLUMN,
         position: cardsIn(contents, FIRST_COLUMN).length,
       };

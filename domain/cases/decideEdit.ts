@@ -2,9 +2,10 @@ import { decideMove } from './board';
 import type { CaseContents } from './CaseContents';
 import { decideAdd } from './decideAdd';
 import { decideDelete } from './decideDelete';
-import { decideDismissal, decideUpdate, laterEditWins } from './decideUpdate';
+import { decideDismissal, decideUpdate } from './decideUpdate';
 import type { Decision } from './decision';
 import type { Edit } from './edits';
+import { laterEditWins } from './lastWrite';
 
 /** What an edit does to its case, or why it is refused. Phone and server both ask here. */
 export function decideEdit(contents: CaseContents, edit: Edit, wins = laterEditWins): Decision {
@@ -16,7 +17,7 @@ export function decideEdit(contents: CaseContents, edit: Edit, wins = laterEditW
     case 'delete':
       return decideDelete(contents, edit);
     case 'move':
-      return decideMove(contents, edit);
+      return decideMove(contents, edit, wins);
     case 'dismissVersion':
       return decideDismissal(contents, edit);
   }

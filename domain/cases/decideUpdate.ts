@@ -3,14 +3,10 @@ import { limits } from '../limits';
 import type { CaseContents } from './CaseContents';
 import { accepted, refused, type Decision } from './decision';
 import type { EditOf } from './edits';
-import type { CaseItem, Note, Stamp } from './items';
+import type { CaseItem, Note } from './items';
+import { stampsIfWinning, type ConflictRule } from './lastWrite';
 import { versionsToKeep, withoutDeadLink } from './notes';
 import { laterOf } from './times';
-
-/** Settles a field that was written by an edit which this one did not see. */
-type ConflictRule = (edit: EditOf<'update'>, current: Stamp) => boolean;
-
-export const laterEditWins: ConflictRule = (edit, current) => edit.madeAt >= current.madeAt;
 
 function withWinningFields<Item extends CaseItem>(
   item: Item,
@@ -21,10 +17,9 @@ function withWinningFields<Item extends CaseItem>(
   let updated = { ...item, updatedAt: laterOf(item.updatedAt, edit.madeAt) };
 
   for (const [field, value] of Object.entries(fields)) {
-    const current = item.stamps[field];
-    if (edit.seen[field] === current.editId || wins(edit, current)) {
-      const stamp = { editId: edit.id, madeAt: laterOf(current.madeAt, edit.madeAt) };
-      updated = { ...updated, [field]: value, stamps: { ...updated.stamps, [field]: stamp } };
+    const stamps = stampsIfWinning(updated, field, edit, wins);
+    if (stamps) {
+      updated = { ...updated, [field]: value, stamps };
     }
   }
   return updated;

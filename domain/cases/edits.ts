@@ -10,22 +10,21 @@ import {
 
 const inCase = z.object({ caseId: uuidSchema });
 const onItem = inCase.extend({ itemId: itemIdSchema });
+const onFields = onItem.extend({
+  /** For each field, the edit whose value was on screen when editing began. */
+  seen: z.record(z.string(), uuidSchema),
+});
 
 /** What the user wants done. */
 const intentSchema = z.discriminatedUnion('action', [
   inCase.extend({ action: z.literal('add'), item: newItemSchema }),
-  onItem.extend({
-    action: z.literal('update'),
-    fields: changedFieldsSchema,
-    /** For each field, the edit whose value was on screen when editing began. */
-    seen: z.record(z.string(), uuidSchema),
-  }),
+  onFields.extend({ action: z.literal('update'), fields: changedFieldsSchema }),
   onItem.extend({
     action: z.literal('delete'),
     /** The edits whose work the user knew would go. */
     seenEditIds: z.array(uuidSchema).max(limits.editIdsInDelete),
   }),
-  onItem.extend({ action: z.literal('move'), column: boardColumnSchema, index: z.int().min(0) }),
+  onFields.extend({ action: z.literal('move'), column: boardColumnSchema, index: z.int().min(0) }),
   onItem.extend({ action: z.literal('dismissVersion'), versionEditId: uuidSchema }),
 ]);
 

@@ -26,9 +26,20 @@ export function sendingToBoard({ caseId, type, id }: BoardItem): Intent {
   return adding(caseId, { type: 'card', id: cardIdOf(id), refType: type, refId: id });
 }
 
+function editsSeenIn({ stamps }: CaseItem): Record<string, string> {
+  return Object.fromEntries(Object.entries(stamps).map(([field, { editId }]) => [field, editId]));
+}
+
 /** An index past the end of the column means last. */
 export function moving(card: BoardCard, column: BoardColumn, index: number): Intent {
-  return { action: 'move', caseId: card.caseId, itemId: card.id, column, index };
+  return {
+    action: 'move',
+    caseId: card.caseId,
+    itemId: card.id,
+    column,
+    index,
+    seen: editsSeenIn(card),
+  };
 }
 
 /** Leaves out what is unchanged, so that another phone's change to those fields stands. */
@@ -42,13 +53,12 @@ export function fieldsChangedFrom(item: CaseItem, fields: ChangedFields): Change
 
 /** `item` is the item as it was when editing began. */
 export function updating(item: CaseItem, fields: ChangedFields): Intent {
-  const seen = Object.entries(item.stamps).map(([field, stamp]) => [field, stamp.editId]);
   return {
     action: 'update',
     caseId: item.caseId,
     itemId: item.id,
     fields: fieldsChangedFrom(item, fields),
-    seen: Object.fromEntries(seen),
+    seen: editsSeenIn(item),
   };
 }
 

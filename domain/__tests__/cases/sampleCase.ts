@@ -4,6 +4,7 @@ import { decideEdit } from '../../cases/decideEdit';
 import { editSchema, type Intent } from '../../cases/edits';
 import { adding, updating } from '../../cases/intents';
 import type { Note } from '../../cases/items';
+import { offCadiz } from '../sampleShapes';
 
 export const CASE_ID = randomUUID();
 export const SUNDAY = '2026-03-01T12:00:00.000Z';
@@ -12,6 +13,28 @@ export const TUESDAY = '2026-03-03T12:00:00.000Z';
 
 export function addingNote(body: string, fields: Partial<Note> = {}) {
   return adding(CASE_ID, { type: 'note', id: randomUUID(), body, dossierItemId: null, ...fields });
+}
+
+export function addingZone(polygon = offCadiz) {
+  return adding(CASE_ID, {
+    type: 'zone',
+    id: randomUUID(),
+    name: 'Shoal',
+    kind: 'search',
+    polygon,
+  });
+}
+
+export function addingEvidence() {
+  return adding(CASE_ID, {
+    type: 'evidence',
+    id: randomUUID(),
+    mediaFileId: randomUUID(),
+    mediaKind: 'image',
+    caption: 'Anchor',
+    date: null,
+    position: null,
+  });
 }
 
 export const rewriting = (note: Note, body: string) => updating(note, { type: 'note', body });

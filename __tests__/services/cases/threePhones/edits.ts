@@ -1,9 +1,31 @@
-import { addingToDossier, dismissing, restoring, updating } from '@lagan/domain/cases/intents';
-import type { ItemOf, ItemType, Note, NoteVersion } from '@lagan/domain/cases/items';
+import {
+  addingToDossier,
+  dismissing,
+  moving,
+  restoring,
+  sendingToBoard,
+  updating,
+} from '@lagan/domain/cases/intents';
+import {
+  boardColumnSchema,
+  type ItemOf,
+  type ItemType,
+  type Note,
+  type NoteVersion,
+} from '@lagan/domain/cases/items';
 import { formIntent } from '../../../../src/services/cases/formIntent';
 import { saveAgain } from '../../../../src/services/cases/saveAgain';
 import { addingCase, textsOf, type TestPhone } from '../testPhone';
-import { oldestFirst, pick, pickItem, type World } from './world';
+import {
+  addingEvidence,
+  addingZone,
+  boardItemsOn,
+  oldestFirst,
+  pick,
+  pickItem,
+  shapeNumber,
+  type World,
+} from './world';
 
 /** `choice` is a random number, which picks among whatever the phone shows. */
 export interface Turn {
@@ -62,7 +84,9 @@ export const edits = {
 
   deleteCase: onAny('case', (item, { world, phone }) => {
     const notes = phone.allOf('note').filter(note => note.caseId === item.id);
+    const evidence = phone.allOf('evidence').filter(({ caseId }) => caseId === item.id);
     world.giveUp(notes.flatMap(textsOf));
+    evidence.forEach(({ mediaFileId }) => world.wantedFileIds.delete(mediaFileId));
     return phone.delete(item);
   }),
 
@@ -103,7 +127,45 @@ export const edits = {
     return phone.book.save(dismissing(note, version));
   }),
 
-  saveRefusedAgain: ({ phone }) => saveAgain(phone.book, phone.state.refused),
+  addZone: onAny('case', (item, { phone }) => phone.book.save(addingZone(item.id))),
+
+  renameZone: onAny('zone', (zone, { phone, choice }) =>
+    phone.book.save(updating(zone, { type: 'zone', name: `Zone ${choice}` })),
+  ),
+
+  reshapeZone: onAny('zone', (zone, { phone, choice }) =>
+    phone.book.save(updating(zone, { type: 'zone', polygon: shapeNumber(choice) })),
+  ),
+
+  deleteZone: onAny('zone', (zone, { phone }) => phone.delete(zone)),
+
+  addEvidence: onAny('case', (item, { world, phone }) =>
+    phone.book.save(addingEvidence(item.id, world.newFileId())),
+  ),
+
+  captionEvidence: onAny('evidence', (evidence, { phone, choice }) =>
+    phone.book.save(updating(evidence, { type: 'evidence', caption: `Caption ${choice}` })),
+  ),
+
+  deleteEvidence: onAny('evidence', (evidence, { world, phone }) => {
+    world.wantedFileIds.delete(evidence.mediaFileId);
+    return phone.delete(evidence);
+  }),
+
+  sendToBoard({ phone, choice }) {
+    const item = pick(boardItemsOn(phone), choice);
+    return item && phone.book.save(sendingToBoard(item));
+  },
+
+  moveCard: onAny('card', (card, { phone, choice }) => {
+    const columns = boardColumnSchema.options;
+    const index = Math.floor(choice / columns.length);
+    return phone.book.save(moving(card, columns[choice % columns.length], index));
+  }),
+
+  removeCard: onAny('card', (card, { phone }) => phone.delete(card)),
+
+  saveRefusedAgain: ({ phone }) => saveAgain(phone.book, phone.state.refused, 'Recovered'),
 } satisfies Record<string, Action>;
 
 export type EditName = keyof typeof edits;
@@ -117,4 +179,8 @@ export const editWeights: Partial<Record<EditName, number>> = {
   restoreVersion: 2,
   addToDossier: 2,
   linkNote: 2,
+  reshapeZone: 2,
+  sendToBoard: 4,
+  moveCard: 8,
+  saveRefusedAgain: 2,
 };

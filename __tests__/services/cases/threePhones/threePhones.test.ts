@@ -12,10 +12,10 @@ const SEEDS = Number(env.SYNC_SEEDS ?? 50);
 const FIRST_SEED = 1804;
 const TIMEOUT_MS = 60_000 + SEEDS * 1_000;
 
-const anyHistory = fc.array(anyStep, { maxLength: 60, size: 'max' });
+const anyHistory = fc.array(anyStep, { maxLength: 80, size: 'max' });
 
 test(
-  'three phones on a bad network end equal to the server, with no note text lost',
+  'three phones on a bad network end equal to the server, with no work lost and every board whole',
   async () => {
     const archive = await startArchive();
     await Promise.all(Array.from({ length: RECORD_COUNT }, () => archive.publish()));
