@@ -24,7 +24,9 @@ const intentSchema = z.discriminatedUnion('action', [
     /** The edits whose work the user knew would go. */
     seenEditIds: z.array(uuidSchema).max(limits.editIdsInDelete),
   }),
-  onFields.extend({ action: z.literal('move'), column: boardColumnSchema, index: z.int().min(0) }),
+  onFields
+    .partial({ seen: true })
+    .extend({ action: z.literal('move'), column: boardColumnSchema, index: z.int().min(0) }),
   onItem.extend({ action: z.literal('dismissVersion'), versionEditId: uuidSchema }),
 ]);
 

@@ -17,7 +17,7 @@ export function stampsIfWinning(
   wins: ConflictRule,
 ): CaseItem['stamps'] | null {
   const current = stamps[field];
-  if (edit.seen[field] !== current.editId && !wins(edit, current)) {
+  if (edit.seen?.[field] !== current.editId && !wins(edit, current)) {
     return null;
   }
   return { ...stamps, [field]: { editId: edit.id, madeAt: laterOf(current.madeAt, edit.madeAt) } };
