@@ -26,6 +26,12 @@ export function AddEvidence({ caseId, count }: { caseId: string; count: number }
     refused: adding.reportRefusal,
   };
 
+  function offerSources() {
+    if (!adding.isAdding) {
+      setSheet(count < limit ? 'sources' : 'full');
+    }
+  }
+
   async function askForCamera() {
     closeSheet();
     const answer = await camera.request();
@@ -55,7 +61,7 @@ export function AddEvidence({ caseId, count }: { caseId: string; count: number }
       <FloatingButton
         icon="plus"
         label={t(adding.isAdding ? 'evidence.adding' : 'evidence.add')}
-        onPress={() => setSheet(count < limit ? 'sources' : 'full')}
+        onPress={offerSources}
       />
       {sheet === 'sources' && (
         <ActionSheet title={t('evidence.add')} actions={sources} onClose={closeSheet} />
