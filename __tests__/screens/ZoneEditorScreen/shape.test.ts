@@ -87,7 +87,7 @@ test('a tap adds no 101st point', async () => {
 test.each([
   ['an unreadable line', ['36, -7', 'reef'], /^Line 2/],
   ['101 points', linesOfCircle(101), /100/],
-  ['opposite ends of the earth', ['0, 0', '0, 180', '10, 90'], /./],
+  ['opposite ends of the earth', ['0, 0', '0, 180', '10, 90'], /opposite sides/],
 ])('typing %s is refused with the reason', async (_, lines, reason) => {
   await startDrawing();
 

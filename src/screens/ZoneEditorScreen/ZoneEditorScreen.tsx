@@ -40,7 +40,7 @@ export function ZoneEditorScreen({ route }: ScreenProps<'ZoneEditor'>) {
   }
 
   return (
-    <View style={styles.sea}>
+    <View aria-hidden={sheet !== null} style={styles.sea}>
       <ScreenStatusBar ground="light" />
       <View style={styles.sea}>
         {camera && <DrawingMap mapRef={mapRef} initialCamera={camera} drawing={drawing} />}
