@@ -44,7 +44,8 @@ export const zones = {
     removeLast: 'Remove last point',
     type: 'Type coordinates',
     coordinates: 'Points',
-    coordinatesHint: 'One corner on each line, in order, such as\n36.05, -4.75 or 36° 3′ N 4° 45′ W',
+    coordinatesHint:
+      'One corner on each line, in order, such as\n36.05, -4.75 or 36° 3′ N 4° 45′ W',
     next: 'Next',
     details: 'Name and kind',
     name: 'Name',
