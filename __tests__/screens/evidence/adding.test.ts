@@ -29,7 +29,7 @@ test('several photos are added at once, with no form', async () => {
 
   await addFrom('Choose photos');
 
-  await waitFor(() => expect(screen.getAllByRole('button', { name: /^Photo, / })).toHaveLength(2));
+  await waitFor(() => expect(screen.getAllByRole('button', { name: /^Photo, / }).length).toBe(2));
 });
 
 test('a photo added offline is marked until it has uploaded', async () => {

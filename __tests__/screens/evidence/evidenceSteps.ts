@@ -44,5 +44,6 @@ export async function openNewPdf(phone: MemoryPhone) {
 }
 
 export async function waitForUploads() {
-  await waitFor(() => expect(screen.queryAllByText(/^Pending/)).toHaveLength(0));
+  // Compares a count, because Jest would print the elements at every poll and starve the upload.
+  await waitFor(() => expect(screen.queryAllByText(/^Pending/).length).toBe(0));
 }
