@@ -1,7 +1,10 @@
 import { expect } from '@playwright/test';
+import { ApiClient } from '../dev/seed/ApiClient';
 import { galleries } from '../dev/seed/pictures/galleries';
 import { renderPicture } from '../dev/seed/pictures/Picture';
+import { seedCase } from '../dev/seed/seedCase';
 import { seedOnce } from '../dev/seed/seedOnce';
+import { testLogins } from '../dev/testLogins';
 import { test } from './support/fixtures';
 
 const endurance = { title: 'Endurance', countryCode: 'AQ', positionAccuracy: 'unknown' } as const;
@@ -26,6 +29,17 @@ test('a seed that was cut short completes the record it had begun', async ({
   const { images, model } = await curatorApi.read(id);
   expect(images).toHaveLength(galleries.Endurance.length);
   expect(model).not.toBeNull();
+});
+
+test('seeding the worked case again adds nothing', async ({ urls, databaseUrl }) => {
+  await seedOnce(urls.api, databaseUrl);
+  const researcher = new ApiClient(urls.api);
+  await researcher.signIn(testLogins.researcher);
+  const seeded = await researcher.readCaseItems();
+
+  await seedCase(researcher);
+
+  expect(await researcher.readCaseItems()).toHaveLength(seeded.length);
 });
 
 test('a finished seed does not run again', async ({ urls, databaseUrl, curatorApi }) => {

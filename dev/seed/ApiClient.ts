@@ -8,7 +8,8 @@ import {
 } from '@lagan/domain/archive/record';
 import type { wreckSchema } from '@lagan/domain/archive/wreck';
 import type { Intent } from '@lagan/domain/cases/edits';
-import { editAnswersSchema } from '@lagan/domain/cases/sync';
+import type { CaseItem } from '@lagan/domain/cases/items';
+import { changesSchema, editAnswersSchema } from '@lagan/domain/cases/sync';
 import { mediaFileSchema, type MediaFile } from '@lagan/domain/media';
 import type { z } from 'zod';
 
@@ -77,6 +78,11 @@ export class ApiClient {
     if (refused) {
       throw new Error(`An edit was refused: ${refused.refusal}`);
     }
+  }
+
+  /** The first page only. */
+  async readCaseItems(): Promise<CaseItem[]> {
+    return changesSchema.parse(await this.send('GET', 'cases/changes')).items;
   }
 
   private async postFile(fields: Record<string, string>, bytes: Uint8Array): Promise<MediaFile> {

@@ -29,7 +29,7 @@ function placingCard(
   const id = cardIdOf(refId);
   return [
     adding(caseId, { type: 'card', id, refType, refId }),
-    { action: 'move', caseId, itemId: id, column, index: 0 },
+    { action: 'move', caseId, itemId: id, column, index: 0, seen: {} },
   ];
 }
 

@@ -20,6 +20,10 @@ afterEach(() => [phone, tablet].forEach(({ account }) => account.close()));
 
 const uploads = () => phone.account.uploads.state.getState().uploads;
 
+function anUploadFails() {
+  return waitFor(() => expect(uploads()).toMatchObject([{ status: 'failed' }]));
+}
+
 describe('a photo added offline, after a restart and a purge of temporary files', () => {
   beforeEach(async () => {
     phone.goOffline();
@@ -75,7 +79,7 @@ describe('while an upload has failed', () => {
   beforeEach(async () => {
     jest.spyOn(phone.device.transfers, 'upload').mockRejectedValueOnce(new Error('Broken pipe'));
     await phone.addPhoto();
-    await waitFor(() => expect(uploads()).toMatchObject([{ status: 'failed' }]));
+    await anUploadFails();
   });
 
   test('another device has its row and nothing to show', async () => {
@@ -99,7 +103,7 @@ test('an upload whose receipt was lost ends at the next sync', async () => {
     throw new Error('Broken pipe');
   });
   await phone.addPhoto();
-  await waitFor(() => expect(uploads()).toMatchObject([{ status: 'failed' }]));
+  await anUploadFails();
 
   await phone.account.sync.now();
 

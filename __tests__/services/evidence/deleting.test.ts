@@ -4,6 +4,7 @@ import { v4 as uuid } from 'uuid';
 import { createMemoryCaseStore } from '../../../dev/fake-api/memoryCaseStore';
 import { createMemoryMediaStore } from '../../../dev/fake-api/memoryMediaStore';
 import { samplePng } from '../../../dev/samples/sampleImages';
+import type { UploadRequest } from '../../../src/device/Transfers';
 import { formIntent } from '../../../src/services/cases/formIntent';
 import { saveAgain } from '../../../src/services/cases/saveAgain';
 import { openResearchersPhones, type ResearchersPhones } from './researchersPhones';
@@ -18,6 +19,10 @@ beforeEach(async () => {
 });
 
 afterEach(() => [phone, tablet].forEach(({ account }) => account.close()));
+
+function runUntilAborted({ signal }: UploadRequest) {
+  return new Promise<never>((_, reject) => signal.addEventListener('abort', reject));
+}
 
 async function saveAgainAndSync() {
   await saveAgain(phone.account.caseBook, phone.book().refused, 'Recovered');
@@ -58,9 +63,7 @@ describe.each(['evidence', 'case'] as const)('deleting the %s', type => {
   });
 
   test('on another device stops an upload that is under way', async () => {
-    const upload = jest
-      .spyOn(phone.device.transfers, 'upload')
-      .mockReturnValue(new Promise(() => {}));
+    const upload = jest.spyOn(phone.device.transfers, 'upload').mockImplementation(runUntilAborted);
     await phone.addPhoto();
     await phone.account.sync.now();
     await tablet.account.sync.now();

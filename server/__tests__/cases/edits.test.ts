@@ -48,7 +48,7 @@ describeApi('sending edits', getApi => {
 
     const { refusals } = await ada.send(note, addCase(), note);
 
-    expect(refusals).toEqual(['Its case no longer exists.', null, 'Its case has been deleted.']);
+    expect(refusals).toEqual(['Its case no longer exists.', null, 'Its case no longer exists.']);
   });
 
   test.each([

@@ -97,7 +97,7 @@ describeApi('another account, even a curator’s', getApi => {
   test('is answered as if the owner’s case did not exist', async () => {
     const { refusals } = await other.send(addNote(), addNote({}, randomUUID()));
 
-    expect(refusals).toEqual(['Its case no longer exists.', 'Its case has been deleted.']);
+    expect(refusals).toEqual(['Its case no longer exists.', 'Its case no longer exists.']);
   });
 
   test('cannot link a note to the owner’s dossier item', async () => {
