@@ -135,6 +135,8 @@ export const attention = {
     dismissVersion: 'Version not dismissed',
   },
   saveAgain: 'Save again',
+  newTitle: 'Recovered work',
+  goesToNewCase: 'Saving it again puts it in a case named “{{title}}”.',
   saveAll: 'Save all again',
   discard: 'Discard',
   discardQuestion: {
