@@ -1,5 +1,5 @@
 import { deleting, updating } from '@lagan/domain/cases/intents';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 import { choose, fillIn, tap } from '../../support/actions';
 import { restart } from '../../support/app';
 import { addNote, goToCase, newNote, openCaseAt, saveForm } from '../../support/cases';
@@ -12,7 +12,7 @@ test('Acceptance check 9: offline edit', async () => {
   expect(await screen.findByRole('button', { name: 'Bell found' })).toHaveTextContent(/Pending/);
   phone.goOnline();
 
-  await waitFor(() => expect(screen.queryByText('Pending')).toBeNull());
+  await waitForElementToBeRemoved(() => screen.queryByText('Pending'));
   expect((await otherPhone.sees()).allOf('note')).toMatchObject([{ body: 'Bell found' }]);
 });
 

@@ -11,6 +11,7 @@ import { useCaseContents } from '../../../hooks/useCases';
 import { useItemTitle } from '../../../hooks/useItemTitle';
 import { colors } from '../../../styles/colors';
 import { radius, sizes, spacing } from '../../../styles/spacing';
+import { effects } from '../../../styles/theme';
 import { useCardHeight, useDragGesture } from './dragging';
 import { useCardActions } from './useCardActions';
 
@@ -24,15 +25,15 @@ function CardWithItem({ card, item, isLast, isPending }: Props & { item: BoardIt
   const { t } = useTranslation();
   const title = useItemTitle(item);
   const { open, moveTo, menu } = useCardActions(card, item, isLast);
-  const dragGesture = useDragGesture(card.position, moveTo);
+  const { gesture, isLifted } = useDragGesture(card.position, moveTo);
   const height = useCardHeight();
 
   return (
-    <View style={[styles.card, { height }]}>
+    <View style={[styles.card, isLifted && styles.lifted, { height }]}>
       <Touchable onPress={open} style={styles.face}>
         <BoardFace item={item} pill={isPending && <PendingPill />} />
       </Touchable>
-      <GestureDetector gesture={dragGesture}>
+      <GestureDetector gesture={gesture}>
         <View
           collapsable={false}
           aria-label={t('board.drag', { name: title })}
@@ -59,6 +60,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.card,
   },
+  lifted: { backgroundColor: colors.page, ...effects.floating },
   face: { flex: 1, alignSelf: 'stretch', paddingLeft: spacing.medium },
   handle: {
     width: sizes.touchTarget,

@@ -1,4 +1,4 @@
-import { createContext, useMemo, type PropsWithChildren } from 'react';
+import { createContext, useMemo, useState, type PropsWithChildren } from 'react';
 import { useWindowDimensions, type ViewProps } from 'react-native';
 import { usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
@@ -61,6 +61,7 @@ export function SlidingCell({ index, style, ...cell }: ViewProps & { index: numb
 export function useDragGesture(from: number, moveTo: (index: number) => Promise<unknown>) {
   const { drag, cardCount } = useProvided(DragContext);
   const placeHeight = usePlaceHeight();
+  const [isLifted, setIsLifted] = useState(false);
 
   // The cards hold their dragged places until the move is saved, so that nothing jumps back.
   async function drop(to: number) {
@@ -68,11 +69,16 @@ export function useDragGesture(from: number, moveTo: (index: number) => Promise<
       await moveTo(to);
     }
     drag.set(null);
+    setIsLifted(false);
   }
 
-  return usePanGesture({
+  const gesture = usePanGesture({
     // Any later, and the list would take the finger for a scroll.
     minDistance: 1,
+    onActivate() {
+      'worklet';
+      scheduleOnRN(setIsLifted, true);
+    },
     onUpdate({ translationY: offset }) {
       'worklet';
       drag.set({
@@ -86,4 +92,6 @@ export function useDragGesture(from: number, moveTo: (index: number) => Promise<
       scheduleOnRN(drop, canceled ? from : (drag.get()?.to ?? from));
     },
   });
+
+  return { gesture, isLifted };
 }
