@@ -46,6 +46,7 @@ const noPhoneLibraries = {
     'react-native-image-picker',
     'react-native-image-viewing',
     'react-native-keychain',
+    'react-native-legal',
     'react-native-maps',
     'react-native-pdf',
     'react-native-permissions',

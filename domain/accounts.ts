@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { limits } from './limits';
+import { requiredTextSchema } from './text';
 
 export const emailSchema = z
   .string('Enter your email address.')
@@ -30,6 +31,14 @@ export const signInSchema = z.object({ email: emailSchema, password: passwordSch
 export const verifySchema = z.object({ token: tokenSchema });
 export const forgotPasswordSchema = z.object({ email: emailSchema });
 export const resetPasswordSchema = z.object({ token: tokenSchema, password: newPasswordSchema });
+export const passwordChangeSchema = z.object({
+  currentPassword: passwordSchema,
+  newPassword: newPasswordSchema,
+});
+export const accountDeletionSchema = z.object({ password: passwordSchema });
+export const profileSchema = z.object({
+  displayName: requiredTextSchema(limits.displayNameLength, 'Enter a name.'),
+});
 
 export const userSchema = z.object({
   id: z.string(),
@@ -43,5 +52,6 @@ export const userSchema = z.object({
 export const sessionSchema = z.object({ token: z.string(), user: userSchema });
 
 export type Credentials = z.infer<typeof signInSchema>;
+export type Profile = z.infer<typeof profileSchema>;
 export type User = z.infer<typeof userSchema>;
 export type Session = z.infer<typeof sessionSchema>;

@@ -4,6 +4,8 @@ import { createAccount, type Role, type TestAccount } from '../../dev/fake-api/a
 import { createFakeApi, type FakeApi } from '../../dev/fake-api/createFakeApi';
 import { createMemoryPhone, type MemoryPhone } from '../../dev/stand-ins/memoryPhone';
 import { createSavedSession } from '../../src/services/account/savedSession';
+import { markGuideSeen } from '../../src/services/guideMemory';
+import { tap } from './actions';
 
 export function launch(phone: MemoryPhone) {
   render(<App device={phone.device} />);
@@ -16,6 +18,7 @@ export function restart(phone: MemoryPhone) {
 
 export async function phoneSignedInAs(api: FakeApi, account: TestAccount) {
   const phone = createMemoryPhone(api.http);
+  await markGuideSeen(phone.storage);
   await createSavedSession(phone.device).save(account);
   return phone;
 }
@@ -24,6 +27,7 @@ export async function openAsGuest() {
   const api = await createFakeApi();
   const phone = createMemoryPhone(api.http);
   launch(phone);
+  await tap('Skip');
   await screen.findByRole('heading', { name: 'Sign in' });
   return { api, phone };
 }

@@ -53,6 +53,7 @@ export function createMemoryPhone(network: FakeHttp) {
     ImageViewer: MemoryImageViewer,
     ModelView: MemoryModelView,
     PdfView: MemoryPdfView,
+    about: { version: '1.0.0', showLicences: () => {} },
     ConfirmDialog: MemoryConfirmDialog,
     MapView: MemoryMapView,
   };

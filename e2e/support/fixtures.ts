@@ -6,11 +6,11 @@ import {
 } from '@playwright/test';
 import type { TestRole } from '../../dev/testLogins';
 import { testWithServer } from './serverFixtures';
-import { signIn, tab } from './steps';
+import { button, signIn, tab } from './steps';
 import { watchForProblems } from './watchForProblems';
 
 interface PhoneFixtures {
-  /** A fresh install on a device of its own, with no permission granted. */
+  /** A fresh install on a device of its own, past the guide, with no permission granted. */
   openPhone(options?: BrowserContextOptions): Promise<Page>;
   /** Another phone, signed in with a test login and showing the tabs. */
   signedInAs(role: TestRole, options?: BrowserContextOptions): Promise<Page>;
@@ -26,6 +26,7 @@ export const test = testWithServer.extend<PhoneFixtures>({
       await watchForProblems(device, problems);
       const phone = await device.newPage();
       await phone.goto(urls.preview);
+      await button(phone, 'Skip').click();
       return phone;
     });
     await Promise.all(devices.map(device => device.close()));

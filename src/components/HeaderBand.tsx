@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../styles/colors';
 import { sizes, spacing } from '../styles/spacing';
+import { HelpButton, type HelpTopic } from './HelpButton';
 import { IconButton } from './IconButton';
 import { ScreenStatusBar } from './ScreenStatusBar';
 import { Text } from './Text';
@@ -14,11 +15,12 @@ interface Props {
   subtitle?: string;
   /** The first screen of a tab has a larger title and no way back. */
   isTabRoot?: boolean;
+  help?: HelpTopic;
   actions?: ReactNode;
 }
 
 export function HeaderBand(props: PropsWithChildren<Props>) {
-  const { title, subtitle, isTabRoot = false, actions, children } = props;
+  const { title, subtitle, isTabRoot = false, help, actions, children } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -51,7 +53,10 @@ export function HeaderBand(props: PropsWithChildren<Props>) {
             </Text>
           )}
         </View>
-        <View style={styles.actions}>{actions}</View>
+        <View style={styles.actions}>
+          {help && <HelpButton topic={help} />}
+          {actions}
+        </View>
       </View>
       {children}
     </View>

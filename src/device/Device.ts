@@ -25,6 +25,7 @@ export interface Device {
   ImageViewer: ComponentType<ImageViewerProps>;
   ModelView: ComponentType<ModelViewProps>;
   PdfView: ComponentType<PdfViewProps>;
+  about: { version: string; showLicences(title: string): void };
   ConfirmDialog: ComponentType<ConfirmDialogProps>;
   /** Null in a build with no Maps key, where mounting Google's map would crash. */
   MapView: ComponentType<MapViewProps> | null;

@@ -6,6 +6,8 @@ import { common, countries, failures, permissions } from './en/common';
 import { editor } from './en/editor';
 import { evidence } from './en/evidence';
 import { explore } from './en/explore';
+import { guide } from './en/guide';
+import { help } from './en/help';
 import { media } from './en/media';
 import { modelViewer } from './en/modelViewer';
 import { profile } from './en/profile';
@@ -24,6 +26,8 @@ const translation = {
   evidence,
   explore,
   failures,
+  guide,
+  help,
   media,
   modelViewer,
   notes,

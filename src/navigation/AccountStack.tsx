@@ -9,6 +9,10 @@ import { ZoneEditorScreen } from '../screens/ZoneEditorScreen/ZoneEditorScreen';
 import { EvidenceEditorScreen } from '../screens/EvidenceEditorScreen/EvidenceEditorScreen';
 import { DocumentViewerScreen } from '../screens/DocumentViewerScreen/DocumentViewerScreen';
 import { SendToBoardScreen } from '../screens/SendToBoardScreen/SendToBoardScreen';
+import { GuideScreen } from '../screens/GuideScreen/GuideScreen';
+import { DisplayNameScreen } from '../screens/DisplayNameScreen/DisplayNameScreen';
+import { ChangePasswordScreen } from '../screens/ChangePasswordScreen/ChangePasswordScreen';
+import { DeleteAccountScreen } from '../screens/DeleteAccountScreen/DeleteAccountScreen';
 import type { AccountRoutes } from './routes';
 import { stackOptions } from './stackOptions';
 import { Tabs } from './Tabs';
@@ -35,6 +39,10 @@ export function AccountStack() {
       <Stack.Screen name="EvidenceEditor" component={EvidenceEditorScreen} />
       <Stack.Screen name="DocumentViewer" component={DocumentViewerScreen} />
       <Stack.Screen name="SendToBoard" component={SendToBoardScreen} />
+      <Stack.Screen name="Guide" component={GuideScreen} />
+      <Stack.Screen name="DisplayName" component={DisplayNameScreen} />
+      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     </Stack.Navigator>
   );
 }

@@ -7,6 +7,7 @@ import {
 import type { StackNavigationProp } from '@react-navigation/stack';
 
 export type GuestRoutes = {
+  Guide: undefined;
   SignIn: undefined;
   SignUp: undefined;
   ForgotPassword: { email: string };
@@ -40,6 +41,10 @@ type ItemParams = { caseId: string; itemId: string };
 export type AccountRoutes = {
   VerifyEmail: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Guide: undefined;
+  DisplayName: undefined;
+  ChangePassword: undefined;
+  DeleteAccount: undefined;
   CaseEditor: ItemParams;
   NoteEditor: ItemParams;
   ZoneEditor: ItemParams;

@@ -25,6 +25,7 @@ export const sizes = {
   boardCard: 84,
   mark: 88,
   textArea: 120,
+  guideWords: 176,
   miniMap: 200,
   headerImage: 220,
 } as const;

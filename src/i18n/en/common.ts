@@ -1,7 +1,8 @@
 export const common = {
   appName: 'Lagan',
   appSubtitle: 'Shipwreck research map',
-  researchOnly: 'For documentary, educational and research use only. Not a nautical chart.',
+  researchOnly:
+    'For documentary, educational and research use only. Not a nautical chart or a navigation tool.',
   notForNavigation: 'Not for navigation',
   tabs: { explore: 'Explore', archive: 'Archive', research: 'Research', profile: 'Profile' },
   back: 'Back',

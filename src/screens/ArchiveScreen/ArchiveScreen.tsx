@@ -28,7 +28,12 @@ export function ArchiveScreen() {
 
   return (
     <Page>
-      <HeaderBand isTabRoot title={t('archive.title')} subtitle={t('archive.subtitle')}>
+      <HeaderBand
+        isTabRoot
+        title={t('archive.title')}
+        subtitle={t('archive.subtitle')}
+        help="archive"
+      >
         <SearchBox label={t('archive.search')} value={search} onChange={setSearch} />
       </HeaderBand>
       <RecordList

@@ -40,7 +40,7 @@ export function CaseDetailScreen({ route }: ScreenProps<'CaseDetail'>) {
   }
   return (
     <Page>
-      <CaseHeader item={{ ...item, updatedAt: lastUpdateIn(contents) }} />
+      <CaseHeader subTab={subTab} item={{ ...item, updatedAt: lastUpdateIn(contents) }} />
       <SubTabs chosen={subTab} onChoose={setSubTab} />
       <SubTabView caseId={caseId} />
     </Page>

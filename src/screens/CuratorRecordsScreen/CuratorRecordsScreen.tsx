@@ -22,7 +22,7 @@ export function CuratorRecordsScreen() {
 
   return (
     <Page>
-      <HeaderBand title={t('editor.title')} subtitle={t('editor.subtitle')}>
+      <HeaderBand title={t('editor.title')} subtitle={t('editor.subtitle')} help="editor">
         <SearchBox label={t('editor.search')} value={search} onChange={setSearch} />
       </HeaderBand>
       <RecordList

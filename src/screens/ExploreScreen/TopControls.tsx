@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { HelpButton } from '../../components/HelpButton';
 import { RoundButton } from '../../components/RoundButton';
 import { SearchBox } from '../../components/SearchBox';
 import { useTopControlsHeight } from '../../map/useTopControlsHeight';
@@ -47,6 +48,7 @@ export function TopControls({ search, onSearchChange, contents, filter, onFilter
           <View accessible role="img" aria-label={t('explore.filters.areOn')} style={styles.mark} />
         )}
       </View>
+      <HelpButton isFloating topic="explore" />
       {isSheetOpen && (
         <FilterSheet
           contents={contents}

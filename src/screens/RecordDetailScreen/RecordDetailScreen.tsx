@@ -18,7 +18,7 @@ import { RecordActions } from './RecordActions';
 import { RecordHeading } from './RecordHeading';
 import { RecordSections } from './RecordSections';
 
-// From here the round Back button would cover text, so a band takes its place.
+// From here the round buttons would cover text, so a band takes their place.
 const BAND_FROM_OFFSET = sizes.headerImage - sizes.touchTarget - spacing.large;
 
 export function RecordDetailScreen({ route }: ScreenProps<'RecordDetail'>) {
@@ -53,15 +53,13 @@ export function RecordDetailScreen({ route }: ScreenProps<'RecordDetail'>) {
       </ScrollView>
       {isPastImage ? (
         <View style={styles.band}>
-          <HeaderBand title={record.title} />
+          <HeaderBand title={record.title} help="record" />
         </View>
       ) : (
-        <RoundButton
-          icon="arrow-left"
-          label={t('common.back')}
-          onPress={navigation.goBack}
-          style={[styles.back, { top: insets.top + spacing.medium }]}
-        />
+        <View style={[styles.buttons, { top: insets.top + spacing.medium }]}>
+          <RoundButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />
+          <HelpButton isFloating topic="record" />
+        </View>
       )}
     </Page>
   );
@@ -71,5 +69,12 @@ const styles = StyleSheet.create({
   statusBar: { backgroundColor: colors.primary },
   body: { gap: spacing.regular, padding: spacing.regular, paddingBottom: spacing.wide },
   band: { position: 'absolute', top: 0, left: 0, right: 0 },
-  back: { position: 'absolute', left: spacing.regular },
+  buttons: {
+    position: 'absolute',
+    left: spacing.regular,
+    right: spacing.regular,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
 });

@@ -13,7 +13,12 @@ export function ResearchScreen() {
 
   return (
     <Page>
-      <HeaderBand isTabRoot title={t('research.title')} subtitle={t('research.subtitle')} />
+      <HeaderBand
+        isTabRoot
+        title={t('research.title')}
+        subtitle={t('research.subtitle')}
+        help="research"
+      />
       {emailVerified ? (
         <CaseList />
       ) : (

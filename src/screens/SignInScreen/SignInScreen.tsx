@@ -54,6 +54,11 @@ export function SignInScreen() {
         label={t('account.createAccount')}
         onPress={() => navigation.navigate('SignUp')}
       />
+      <Button
+        variant="quiet"
+        label={t('guide.open')}
+        onPress={() => navigation.navigate('Guide')}
+      />
     </BrandedPage>
   );
 }

@@ -1,7 +1,8 @@
-import type { Credentials, Session, User } from '@lagan/domain/accounts';
+import type { Credentials, Profile, Session, User } from '@lagan/domain/accounts';
 import { createStore } from 'zustand/vanilla';
 import type { Device } from '../../device/Device';
 import { createApi } from '../api/Api';
+import { hasSeenGuide } from '../guideMemory';
 import { openAccount, type Account } from './Account';
 import { createSavedSession } from './savedSession';
 
@@ -14,7 +15,9 @@ export interface SignedIn {
 }
 
 export type SessionState =
-  { status: 'loading' } | { status: 'signedOut'; expiredEmail?: string } | SignedIn;
+  | { status: 'loading' }
+  | { status: 'signedOut'; expiredEmail?: string; needsGuide?: boolean }
+  | SignedIn;
 
 export type SessionKeeper = ReturnType<typeof createSessionKeeper>;
 
@@ -49,6 +52,21 @@ export function createSessionKeeper(device: Device) {
     return session;
   }
 
+  async function showUser(account: Account, user: User): Promise<User> {
+    if (signedInAs(account)) {
+      state.setState({ user });
+      await saved.saveUser(user);
+    }
+    return user;
+  }
+
+  async function eraseFromPhone(account: Account) {
+    state.setState({ status: 'loading' }, true);
+    account.close();
+    await Promise.allSettled([account.erase(), saved.forget()]);
+    state.setState({ status: 'signedOut' }, true);
+  }
+
   return {
     state,
 
@@ -57,7 +75,8 @@ export function createSessionKeeper(device: Device) {
       if (session) {
         enter(session);
       } else {
-        state.setState({ status: 'signedOut' }, true);
+        const needsGuide = !(await hasSeenGuide(device.storage));
+        state.setState({ status: 'signedOut', needsGuide }, true);
       }
     },
 
@@ -72,22 +91,20 @@ export function createSessionKeeper(device: Device) {
     requestPasswordReset: (email: string) =>
       guestApi.send('POST', 'auth/forgot-password', { email }),
 
-    async reloadUser(account: Account): Promise<User> {
-      const user = await account.api.get<User>('me');
-      if (signedInAs(account)) {
-        state.setState({ user });
-        await saved.saveUser(user);
-      }
-      return user;
-    },
+    reloadUser: async (account: Account) => showUser(account, await account.api.get<User>('me')),
+
+    updateProfile: async (account: Account, profile: Profile) =>
+      showUser(account, await account.api.send<User>('PATCH', 'me', profile)),
 
     async signOut(account: Account) {
       // Signing out must work with no signal. The server then ends the session when it idles out.
       account.api.send('POST', 'auth/sign-out').catch(() => {});
-      state.setState({ status: 'loading' }, true);
-      account.close();
-      await Promise.allSettled([account.erase(), saved.forget()]);
-      state.setState({ status: 'signedOut' }, true);
+      await eraseFromPhone(account);
+    },
+
+    async deleteAccount(account: Account, password: string) {
+      await account.api.send('DELETE', 'me', { password });
+      await eraseFromPhone(account);
     },
 
     close() {

@@ -1,0 +1,13 @@
+import type { Storage } from '../device/storage';
+
+const SEEN_KEY = 'guideSeen';
+
+// If storage fails, the worst outcome is one more showing of the guide.
+export async function hasSeenGuide(storage: Storage): Promise<boolean> {
+  const stored = await storage.getMany([SEEN_KEY]).catch(() => null);
+  return Boolean(stored?.[SEEN_KEY]);
+}
+
+export function markGuideSeen(storage: Storage): Promise<void> {
+  return storage.setMany({ [SEEN_KEY]: 'true' }).catch(() => {});
+}
