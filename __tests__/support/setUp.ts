@@ -1,6 +1,8 @@
 import '@shopify/flash-list/jestSetup';
 import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
+import failOnConsole from 'jest-fail-on-console';
+import { Platform, ReactNativeVersion } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock(
@@ -8,6 +10,10 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// The preset's mock claims version 1000, which sends React Navigation down a deprecated path.
+Object.assign(Platform.constants, { reactNativeVersion: ReactNativeVersion });
+
+failOnConsole();
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HeaderBand } from '../../components/HeaderBand';
+import { HelpButton } from '../../components/HelpButton';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { MissingRecordPage } from '../../components/records/MissingRecordPage';
