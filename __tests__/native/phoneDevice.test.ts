@@ -8,6 +8,7 @@ jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn() }));
 jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('react-native-image-picker', () => ({}));
 jest.mock('react-native-keychain', () => ({}));
+jest.mock('react-native-legal', () => ({}));
 jest.mock('react-native-maps', () => ({}));
 jest.mock('react-native-pdf', () => ({}));
 jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));

@@ -1,5 +1,6 @@
 import type { Settings } from '../config/settings';
 import type { Device } from '../device/Device';
+import { about } from './about';
 import { ConfirmDialog } from './ConfirmDialog';
 import { createConnectivity } from './connectivity';
 import { files } from './files';
@@ -28,6 +29,7 @@ export function createPhoneDevice({ apiUrl, hasMapsKey }: Settings): Device {
     permissions,
     locator: createLocator(),
     pickers,
+    about,
     ImageViewer,
     ModelView,
     PdfView,

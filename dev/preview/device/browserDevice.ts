@@ -1,5 +1,6 @@
 import type { Device } from '../../../src/device/Device';
 import { LeafletMapView } from '../map/LeafletMapView';
+import { about } from './about';
 import { ConfirmDialog } from './ConfirmDialog';
 import { files } from './files';
 import { http } from './http';
@@ -23,6 +24,7 @@ export const browserDevice: Device = {
   permissions,
   locator,
   pickers,
+  about,
   ImageViewer,
   ModelView,
   PdfView,
