@@ -4,6 +4,7 @@ import { limits } from '@lagan/domain/limits';
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { linkPageRoutes } from './accounts/pages/routes';
+import { profileRoutes } from './accounts/profileRoutes';
 import { accountRoutes } from './accounts/routes';
 import { archiveRoutes } from './archive/routes';
 import type { Backend } from './Backend';
@@ -54,6 +55,7 @@ export function buildServer(backend: Backend, options: ServerOptions = {}): Fast
       enforceAccess(api, backend);
       api.register(healthRoutes, backend);
       api.register(accountRoutes, backend);
+      api.register(profileRoutes, backend);
       api.register(archiveRoutes, backend);
       api.register(caseRoutes, backend);
       api.register(mediaRoutes, backend);

@@ -27,11 +27,15 @@ export async function createFakeApi(): Promise<FakeApi> {
   const mails: Mail[] = [];
   const surroundings = createFakeSurroundings(mails);
   const media = createMemoryMediaStore();
+  const records = createMemoryRecordStore();
   const backend: Backend = {
     ...surroundings,
-    accounts: createMemoryAccountStore(),
+    accounts: createMemoryAccountStore(deletedUserId => {
+      media.deleteAccount(deletedUserId);
+      records.forgetCurator(deletedUserId);
+    }),
     counters: createMemoryCounterStore(),
-    records: createMemoryRecordStore(),
+    records,
     cases: createMemoryCaseStore(media),
     media,
     files: createMemoryFileStore(surroundings.clock),

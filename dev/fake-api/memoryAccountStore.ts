@@ -11,7 +11,8 @@ function findLive<Token extends StoredToken>(tokens: Token[], tokenHash: string,
   return tokens.find(token => token.tokenHash === tokenHash && token.expiresAt > now);
 }
 
-export function createMemoryAccountStore(): AccountStore {
+/** `cascade` does the work of the database's foreign keys. */
+export function createMemoryAccountStore(cascade: (deletedUserId: string) => void): AccountStore {
   const accounts = new Map<string, Account>();
   let sessions: StoredToken[] = [];
   let links: MailLink[] = [];
@@ -27,12 +28,16 @@ export function createMemoryAccountStore(): AccountStore {
     }
   }
 
+  function deleteLinks(userId: string, purpose: LinkPurpose) {
+    links = links.filter(link => link.userId !== userId || link.purpose !== purpose);
+  }
+
   function spendLink(tokenHash: string, purpose: LinkPurpose, now: Date) {
     const spent = findLive(links, tokenHash, now);
     if (spent?.purpose !== purpose) {
       return undefined;
     }
-    links = links.filter(link => link.userId !== spent.userId || link.purpose !== purpose);
+    deleteLinks(spent.userId, purpose);
     return spent.userId;
   }
 
@@ -47,6 +52,24 @@ export function createMemoryAccountStore(): AccountStore {
     },
     findByEmail: async email => findByEmail(email),
     setCurator: async (userId, isCurator) => update(userId, { isCurator }),
+    setDisplayName: async (userId, displayName) => update(userId, { displayName }),
+    async changePassword(checked, passwordHash, keptTokenHash) {
+      if (accounts.get(checked.id)?.passwordHash !== checked.passwordHash) {
+        return false;
+      }
+      update(checked.id, { passwordHash });
+      deleteLinks(checked.id, 'reset');
+      sessions = sessions.filter(
+        session => session.userId !== checked.id || session.tokenHash === keptTokenHash,
+      );
+      return true;
+    },
+    async delete(userId) {
+      accounts.delete(userId);
+      sessions = sessions.filter(session => session.userId !== userId);
+      links = links.filter(link => link.userId !== userId);
+      cascade(userId);
+    },
 
     async addSession(session, checkedPasswordHash) {
       if (accounts.get(session.userId)?.passwordHash !== checkedPasswordHash) {

@@ -27,6 +27,10 @@ export function createMemoryCounterStore(): CounterStore {
       }
     },
 
+    async delete(key) {
+      counters.delete(key);
+    },
+
     async deleteExpired(now) {
       counters = new Map([...counters].filter(([, counter]) => counter.expiresAt > now));
     },

@@ -3,17 +3,19 @@ import type { MediaStore, StoredMedia } from '@lagan/server/media/MediaStore';
 
 type Row = StoredMedia & { position: number };
 
-/** With what the case store needs, which in PostgreSQL it gets from sharing a database. */
+/** With what other stores need, which in PostgreSQL they get from sharing a database. */
 export interface MemoryMediaStore extends MediaStore {
   listEvidenceFiles(ownerId: string): StoredMedia[];
   addEvidenceFile(media: StoredMedia): Promise<'added' | 'id-taken'>;
   remove(media: StoredMedia): void;
+  deleteAccount(userId: string): void;
 }
 
 export function createMemoryMediaStore(): MemoryMediaStore {
   const rows = new Map<string, Row>();
   const usedIds = new Set<string>();
   const removedKeys = new Set<string>();
+  const idsOfDeletedOwners = new Set<string>();
   const strays = new Map<string, Date>();
 
   function rowsOf(recordId: string) {
@@ -45,6 +47,17 @@ export function createMemoryMediaStore(): MemoryMediaStore {
     remove,
     find: async id => rows.get(id) ?? null,
     listEvidenceFiles: ownerId => [...rows.values()].filter(row => row.ownerId === ownerId),
+
+    deleteAccount(userId) {
+      for (const row of rows.values()) {
+        if (row.ownerId === userId) {
+          remove(row);
+          idsOfDeletedOwners.add(row.id);
+        } else if (row.uploadedBy === userId) {
+          row.uploadedBy = null;
+        }
+      }
+    },
 
     async addEvidenceFile(media) {
       if (usedIds.has(media.id)) {
@@ -102,6 +115,11 @@ export function createMemoryMediaStore(): MemoryMediaStore {
     async noteFilesDeleted(storageKey) {
       removedKeys.delete(storageKey);
       strays.delete(storageKey);
+    },
+
+    async forgetDeletedOwners() {
+      idsOfDeletedOwners.forEach(id => usedIds.delete(id));
+      idsOfDeletedOwners.clear();
     },
   };
 }

@@ -24,7 +24,11 @@ function inListOrder(first: ListPlace, second: ListPlace): number {
   return fold(first.title) < fold(second.title) ? -1 : 1;
 }
 
-export function createMemoryRecordStore(): RecordStore {
+interface MemoryRecordStore extends RecordStore {
+  forgetCurator(userId: string): void;
+}
+
+export function createMemoryRecordStore(): MemoryRecordStore {
   const records = new Map<string, StoredRecord>();
   const pageVersions = new Map<number, string>();
 
@@ -53,6 +57,14 @@ export function createMemoryRecordStore(): RecordStore {
   }
 
   return {
+    forgetCurator(userId) {
+      for (const record of records.values()) {
+        if (record.createdBy === userId) {
+          record.createdBy = null;
+        }
+      }
+    },
+
     async find(id) {
       return records.get(id) ?? null;
     },

@@ -33,6 +33,14 @@ export interface AccountStore {
   create(account: NewAccount): Promise<Account | undefined>;
   findByEmail(email: string): Promise<Account | undefined>;
   setCurator(userId: string, isCurator: boolean): Promise<void>;
+  setDisplayName(userId: string, displayName: string): Promise<void>;
+  /**
+   * Spends the account's reset links and ends all its sessions but one. Answers false when the
+   * password is no longer the one that was checked.
+   */
+  changePassword(checked: Account, passwordHash: string, keptTokenHash: string): Promise<boolean>;
+  /** Deletes all that the account owns. What it added to the Archive stays, without its id. */
+  delete(userId: string): Promise<void>;
 
   /** Answers false when the password is no longer the one that was checked. */
   addSession(session: StoredToken, checkedPasswordHash: string): Promise<boolean>;

@@ -2,6 +2,7 @@ import { limits } from '@lagan/domain/limits';
 import type { Backend } from '../Backend';
 import { Refusal } from '../http/Refusal';
 import { sha256 } from '../sha256';
+import { allowance } from '../throttle/allowance';
 import type { LinkPurpose } from './AccountStore';
 import { issueToken } from './issueToken';
 
@@ -11,6 +12,10 @@ export class DeadLink extends Refusal {
   constructor() {
     super('invalid', 'This link has expired or was already used.');
   }
+}
+
+export function recipientAllowance(backend: Backend, email: string, purpose: LinkPurpose) {
+  return allowance(backend, limits.mailsToRecipient, `${purpose} mails to ${email}`);
 }
 
 export async function createLink(backend: Backend, userId: string, purpose: LinkPurpose) {

@@ -1,14 +1,12 @@
-import { limits } from '@lagan/domain/limits';
 import type { Backend } from '../Backend';
 import { sha256 } from '../sha256';
-import { allowance } from '../throttle/allowance';
-import { createLink, DeadLink, requireLiveLink } from './mailLinks';
+import { createLink, DeadLink, recipientAllowance, requireLiveLink } from './mailLinks';
 import { resetMail } from './mails';
 
 /** Earlier links stay alive, so a stranger who uses up the allowance takes nothing away. */
 export async function sendResetLink(backend: Backend, email: string): Promise<void> {
   const account = await backend.accounts.findByEmail(email);
-  const mails = allowance(backend, limits.mailsToRecipient, `reset mails to ${email}`);
+  const mails = recipientAllowance(backend, email, 'reset');
   if (!account || !(await mails.take())) {
     return;
   }

@@ -10,6 +10,17 @@ function selectLink(database: Database, tokenHash: string, purpose: LinkPurpose,
     .where('expiresAt', '>', now);
 }
 
+function deleteLinks(database: Database, userId: string, purpose: LinkPurpose) {
+  return database
+    .deleteFrom('mailLinks')
+    .where('userId', '=', userId)
+    .where('purpose', '=', purpose);
+}
+
+function deleteSessions(database: Database, userId: string) {
+  return database.deleteFrom('sessions').where('userId', '=', userId);
+}
+
 /** Answers the link's owner, unless the link is unknown or another request spent it first. */
 async function spendLink(
   transaction: Database,
@@ -26,10 +37,7 @@ async function spendLink(
   if (!owner) {
     return undefined;
   }
-  const spent = await transaction
-    .deleteFrom('mailLinks')
-    .where('userId', '=', owner.id)
-    .where('purpose', '=', purpose)
+  const spent = await deleteLinks(transaction, owner.id, purpose)
     .returning(['tokenHash', 'userId'])
     .execute();
   return spent.find(link => link.tokenHash === tokenHash)?.userId;
@@ -54,6 +62,31 @@ export function createPostgresAccountStore(database: Database): AccountStore {
 
     async setCurator(userId, isCurator) {
       await updateUser(database, userId).set({ isCurator }).execute();
+    },
+
+    async setDisplayName(userId, displayName) {
+      await updateUser(database, userId).set({ displayName }).execute();
+    },
+
+    changePassword: (checked, passwordHash, keptTokenHash) =>
+      database.transaction().execute(async transaction => {
+        const changed = await updateUser(transaction, checked.id)
+          .where('passwordHash', '=', checked.passwordHash)
+          .set({ passwordHash })
+          .returning('id')
+          .executeTakeFirst();
+        if (!changed) {
+          return false;
+        }
+        await deleteLinks(transaction, checked.id, 'reset').execute();
+        await deleteSessions(transaction, checked.id)
+          .where('tokenHash', '<>', keptTokenHash)
+          .execute();
+        return true;
+      }),
+
+    async delete(userId) {
+      await database.deleteFrom('users').where('id', '=', userId).execute();
     },
 
     addSession: (session, checkedPasswordHash) =>
@@ -126,7 +159,7 @@ export function createPostgresAccountStore(database: Database): AccountStore {
           return false;
         }
         await updateUser(transaction, userId).set({ passwordHash }).execute();
-        await transaction.deleteFrom('sessions').where('userId', '=', userId).execute();
+        await deleteSessions(transaction, userId).execute();
         return true;
       }),
 

@@ -4,7 +4,6 @@ import {
   sessionSchema,
   signInSchema,
   signUpSchema,
-  userSchema,
   verifySchema,
 } from '@lagan/domain/accounts';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
@@ -76,6 +75,4 @@ export const accountRoutes: FastifyPluginAsyncZod<Backend> = async (server, back
       return reply.code(204).send();
     },
   );
-
-  server.get('/me', { schema: { response: { 200: userSchema } } }, async request => request.user);
 };

@@ -6,14 +6,14 @@ import { Refusal } from '../http/Refusal';
 import type { Mail } from '../mail/Mailer';
 import { sha256 } from '../sha256';
 import { allowance, giveBackToEach, takeFromEach } from '../throttle/allowance';
-import { createLink, DeadLink } from './mailLinks';
+import { createLink, DeadLink, recipientAllowance } from './mailLinks';
 import { verificationMail } from './mails';
 
 function mailAllowances(backend: Backend, { id, email }: User) {
   const once = { times: 1, perSeconds: limits.resendCooldownSeconds };
   return {
-    cooldown: allowance(backend, once, `verification cooldown of ${id}`),
-    recipient: allowance(backend, limits.mailsToRecipient, `verification mails to ${email}`),
+    cooldown: allowance(backend, once, `verification cooldown of ${id}`, id),
+    recipient: recipientAllowance(backend, email, 'verify'),
   };
 }
 
@@ -41,6 +41,10 @@ async function deliver(backend: Backend, user: User, mail: Mail): Promise<void> 
 
 /** Does not wait for the mail server, so that one which hangs cannot hold up a sign-up. */
 export async function startVerification(backend: Backend, user: User, background: Background) {
+  // A deleted account may have used up this address's mail. The new one can ask again later.
+  if (await recipientAllowance(backend, user.email, 'verify').isUsedUp()) {
+    return;
+  }
   const mail = await prepareMail(backend, user);
   background.run(() => deliver(backend, user, mail));
 }

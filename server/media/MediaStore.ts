@@ -37,4 +37,6 @@ export interface MediaStore {
   /** Picks out the keys that no media has, each with the time when that was first noticed. */
   noteStrays(storageKeys: string[], now: Date): Promise<{ storageKey: string; noticedAt: Date }[]>;
   noteFilesDeleted(storageKey: string): Promise<void>;
+  /** Frees the ids of deleted accounts' evidence, once its files are gone. */
+  forgetDeletedOwners(): Promise<void>;
 }

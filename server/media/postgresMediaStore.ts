@@ -1,6 +1,11 @@
 import type { Database } from '../db/Database';
 import type { MediaStore } from './MediaStore';
-import { listRemovedKeys, noteFilesDeleted, noteStrays } from './postgres/leftovers';
+import {
+  forgetDeletedOwners,
+  listRemovedKeys,
+  noteFilesDeleted,
+  noteStrays,
+} from './postgres/leftovers';
 import { addMedia, changeMedia, findMedia, listMedia } from './postgres/mediaRows';
 
 export function createPostgresMediaStore(database: Database): MediaStore {
@@ -12,5 +17,6 @@ export function createPostgresMediaStore(database: Database): MediaStore {
     listRemovedKeys: () => listRemovedKeys(database),
     noteStrays: (storageKeys, now) => noteStrays(database, storageKeys, now),
     noteFilesDeleted: storageKey => noteFilesDeleted(database, storageKey),
+    forgetDeletedOwners: () => forgetDeletedOwners(database),
   };
 }

@@ -44,6 +44,7 @@ async function deleteStrays(backend: Backend) {
 /** Deletes what a killed server left behind. Several servers may do so at once. */
 export async function sweepMedia(backend: Backend): Promise<void> {
   await deleteRemovedFiles(backend);
+  await backend.media.forgetDeletedOwners();
   await deleteAbandonedUploads(backend);
   await deleteStrays(backend);
 }

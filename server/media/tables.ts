@@ -24,6 +24,8 @@ interface MediaTable {
 /** Filled by a trigger, whenever a row of media is deleted. */
 interface RemovedMediaTable {
   id: string;
+  /** Whose evidence it was. Null for a record's media. */
+  ownerId: string | null;
   /** Null once the files are deleted. */
   storageKey: string | null;
 }

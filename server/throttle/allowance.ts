@@ -13,18 +13,26 @@ export interface Allowance {
   take(): Promise<boolean>;
   giveBack(): Promise<void>;
   isUsedUp(): Promise<boolean>;
+  forget(): Promise<void>;
 }
 
-export function allowance({ counters, clock }: Backend, rate: Rate, subject: string): Allowance {
+/** With a `userId`, the count is deleted along with that account. */
+export function allowance(
+  { counters, clock }: Backend,
+  rate: Rate,
+  subject: string,
+  userId?: string,
+): Allowance {
   const key = sha256(subject);
   return {
     take() {
       const now = clock.now();
       const expiresAt = secondsAfter(now, rate.perSeconds);
-      return counters.increment(key, { maximum: rate.times, now, expiresAt });
+      return counters.increment(key, { maximum: rate.times, now, expiresAt }, userId);
     },
     giveBack: () => counters.decrement(key),
     isUsedUp: async () => (await counters.read(key, clock.now())) >= rate.times,
+    forget: () => counters.delete(key),
   };
 }
 

@@ -14,11 +14,11 @@ export function createPostgresCounterStore(database: Database): CounterStore {
       return counter?.count ?? 0;
     },
 
-    async increment(key, { maximum, now, expiresAt }) {
+    async increment(key, { maximum, now, expiresAt }, userId) {
       const startsOver = sql`(counters.count = 0 or counters.expires_at <= ${now})`;
       const counter = await database
         .insertInto('counters')
-        .values({ key, count: 1, expiresAt })
+        .values({ key, userId, count: 1, expiresAt })
         .onConflict(conflict =>
           conflict
             .column('key')
@@ -40,6 +40,12 @@ export function createPostgresCounterStore(database: Database): CounterStore {
         .where('key', '=', key)
         .where('count', '>', 0)
         .execute();
+      // A row at zero would only record that the caller had been here.
+      await database.deleteFrom('counters').where('key', '=', key).where('count', '=', 0).execute();
+    },
+
+    async delete(key) {
+      await database.deleteFrom('counters').where('key', '=', key).execute();
     },
 
     async deleteExpired(now) {

@@ -1,3 +1,3 @@
 export interface ThrottleTables {
-  counters: { key: string; count: number; expiresAt: Date };
+  counters: { key: string; userId: string | null; count: number; expiresAt: Date };
 }

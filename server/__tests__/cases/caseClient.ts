@@ -81,6 +81,7 @@ export function caseClient(getApi: () => TestApi, role: Role = 'researcher') {
 
   return {
     userId: () => account.user.id,
+    account: () => account,
     token: () => account.token,
     post,
     get,

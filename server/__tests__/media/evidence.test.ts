@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import type { Edit } from '@lagan/domain/cases/edits';
-import { adding } from '@lagan/domain/cases/intents';
-import type { Evidence } from '@lagan/domain/cases/items';
 import { limits } from '@lagan/domain/limits';
 import { sampleGlb } from '../../../dev/samples/sampleGlb';
 import { samplePng } from '../../../dev/samples/sampleImages';
@@ -10,22 +8,7 @@ import { archiveClient } from '../archive/archiveClient';
 import { addCase, caseClient, caseId, edit, remove, update } from '../cases/caseClient';
 import { describeApi } from '../support/describeApi';
 import { allFiles, mediaClient, mediaRequests } from './mediaClient';
-
-const evidenceId: string = randomUUID();
-const fileId: string = randomUUID();
-const fileUrl = `/v1/media/${fileId}`;
-const fields = { id: fileId, caseId, evidenceId, recordId: undefined };
-
-function addEvidence(changes: Partial<Evidence> = {}): Edit {
-  const facts = {
-    id: evidenceId,
-    mediaFileId: fileId,
-    caption: 'Bell',
-    date: null,
-    position: null,
-  };
-  return edit(adding(caseId, { type: 'evidence', mediaKind: 'image', ...facts, ...changes }));
-}
+import { addEvidence, evidenceId, fields, fileId, fileUrl } from './sampleEvidence';
 
 describeApi('evidence files', getApi => {
   function researcher() {

@@ -35,6 +35,15 @@ export function authRequests(getApi: () => TestApi) {
     resetPassword: (token: string, password = 'chronometer7') =>
       post('reset-password', { body: { token, password } }),
     me: (token?: string) => request(getApi(), 'GET', '/v1/me', { token }),
+    editProfile: (token: string, body: object) =>
+      request(getApi(), 'PATCH', '/v1/me', { token, body }),
+    changePassword: (token: string, changes = {}) =>
+      request(getApi(), 'POST', '/v1/me/password', {
+        token,
+        body: { currentPassword: ada.password, newPassword: 'chronometer7', ...changes },
+      }),
+    deleteAccount: (token: string, password = ada.password) =>
+      request(getApi(), 'DELETE', '/v1/me', { token, body: { password } }),
   };
 }
 

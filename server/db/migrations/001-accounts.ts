@@ -31,8 +31,10 @@ export async function up(database: Kysely<unknown>): Promise<void> {
 
     create table counters (
       key text primary key,
+      user_id uuid references users on delete cascade,
       count integer not null check (count >= 0),
       expires_at timestamptz not null
     );
+    create index on counters (user_id);
   `.execute(database);
 }

@@ -30,12 +30,14 @@ const media = sql`
 const removedMedia = sql`
   create table removed_media (
     id uuid primary key,
+    owner_id uuid,
     storage_key text unique
   );
 
   create function note_removed_media() returns trigger language plpgsql as $$
     begin
-      insert into removed_media (id, storage_key) values (old.id, old.storage_key);
+      insert into removed_media (id, owner_id, storage_key)
+        values (old.id, old.owner_id, old.storage_key);
       return null;
     end
   $$;

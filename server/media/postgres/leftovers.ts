@@ -33,3 +33,12 @@ export async function noteFilesDeleted(database: Database, storageKey: string): 
     .where('storageKey', '=', storageKey)
     .execute();
 }
+
+export async function forgetDeletedOwners(database: Database): Promise<void> {
+  await sql`
+    delete from removed_media
+    where storage_key is null
+      and owner_id is not null
+      and not exists (select from users where users.id = owner_id)
+  `.execute(database);
+}
