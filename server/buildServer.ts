@@ -14,6 +14,7 @@ import { addBackground } from './http/background';
 import { createErrorHandler, refuseUnknownRoute } from './http/errors';
 import { healthRoutes } from './http/healthRoutes';
 import { loggerOptions, type LogStream } from './http/logging';
+import { describeRoutes, openApiRoutes } from './http/openApi';
 import { mediaRoutes } from './media/routes';
 
 // A phone that loses its signal in mid-upload never says so.
@@ -53,6 +54,8 @@ export function buildServer(backend: Backend, options: ServerOptions = {}): Fast
   server.register(
     async api => {
       enforceAccess(api, backend);
+      describeRoutes(api, backend.publicUrl);
+      api.register(openApiRoutes);
       api.register(healthRoutes, backend);
       api.register(accountRoutes, backend);
       api.register(profileRoutes, backend);

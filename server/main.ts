@@ -11,11 +11,12 @@ import { reportFailure } from './reportFailure';
 import { readServerSettings } from './settings';
 
 const cleanUpEveryMs = 60 * 60 * 1000;
+const longestQueryMs = 15_000;
 const longestShutdownMs = 20_000;
 
 async function serve() {
   const settings = readServerSettings(process.env);
-  const database = await openDatabase(settings.DATABASE_URL);
+  const database = await openDatabase(settings.DATABASE_URL, { longestSilenceMs: longestQueryMs });
   const backend = createPostgresBackend(database, {
     files: createDiskFileStore(settings.MEDIA_DIR),
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),

@@ -10,6 +10,7 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import type { Backend } from '../Backend';
 import { bearerToken } from '../http/access';
 import { forbidCaching } from '../http/forbidCaching';
+import { noContent } from '../http/noContent';
 import { networkOf } from '../throttle/networkOf';
 import { resetPassword, sendResetLink } from './passwordReset';
 import { endSession } from './sessions';
@@ -24,7 +25,14 @@ export const accountRoutes: FastifyPluginAsyncZod<Backend> = async (server, back
 
   server.post(
     '/auth/sign-up',
-    { config: forGuests, schema: { body: signUpSchema, response: { 201: sessionSchema } } },
+    {
+      config: forGuests,
+      schema: {
+        summary: 'Create an account and mail its verification link',
+        body: signUpSchema,
+        response: { 201: sessionSchema },
+      },
+    },
     async (request, reply) => {
       const session = await signUp(backend, request.body, networkOf(request.ip));
       await startVerification(backend, session.user, server.background);
@@ -34,32 +42,57 @@ export const accountRoutes: FastifyPluginAsyncZod<Backend> = async (server, back
 
   server.post(
     '/auth/sign-in',
-    { config: forGuests, schema: { body: signInSchema, response: { 200: sessionSchema } } },
+    {
+      config: forGuests,
+      schema: { summary: 'Start a session', body: signInSchema, response: { 200: sessionSchema } },
+    },
     request => signIn(backend, request.body, networkOf(request.ip)),
   );
 
-  server.post('/auth/sign-out', async (request, reply) => {
-    await endSession(backend, bearerToken(request));
-    return reply.code(204).send();
-  });
+  server.post(
+    '/auth/sign-out',
+    { schema: { summary: 'End this session', response: noContent } },
+    async (request, reply) => {
+      await endSession(backend, bearerToken(request));
+      return reply.code(204).send();
+    },
+  );
 
   server.post(
     '/auth/verify',
-    { config: forGuests, schema: { body: verifySchema } },
+    {
+      config: forGuests,
+      schema: {
+        summary: 'Verify an email with the token from its link',
+        body: verifySchema,
+        response: noContent,
+      },
+    },
     async (request, reply) => {
       await verifyEmail(backend, request.body.token);
       return reply.code(204).send();
     },
   );
 
-  server.post('/auth/resend-verification', async (request, reply) => {
-    await resendVerification(backend, request.user);
-    return reply.code(204).send();
-  });
+  server.post(
+    '/auth/resend-verification',
+    { schema: { summary: 'Mail another verification link', response: noContent } },
+    async (request, reply) => {
+      await resendVerification(backend, request.user);
+      return reply.code(204).send();
+    },
+  );
 
   server.post(
     '/auth/forgot-password',
-    { config: forGuests, schema: { body: forgotPasswordSchema } },
+    {
+      config: forGuests,
+      schema: {
+        summary: 'Mail a reset link, if the email has an account',
+        body: forgotPasswordSchema,
+        response: noContent,
+      },
+    },
     async (request, reply) => {
       // Even the look-up is not waited for, so the delay says nothing about the account.
       server.background.run(() => sendResetLink(backend, request.body.email));
@@ -69,7 +102,14 @@ export const accountRoutes: FastifyPluginAsyncZod<Backend> = async (server, back
 
   server.post(
     '/auth/reset-password',
-    { config: forGuests, schema: { body: resetPasswordSchema } },
+    {
+      config: forGuests,
+      schema: {
+        summary: 'Set a password with a reset token, and end every session',
+        body: resetPasswordSchema,
+        response: noContent,
+      },
+    },
     async (request, reply) => {
       await resetPassword(backend, request.body.token, request.body.password);
       return reply.code(204).send();

@@ -33,19 +33,37 @@ export const archiveRoutes: FastifyPluginAsyncZod<Backend> = async (server, back
 
   server.get(
     '/records',
-    { schema: { querystring: recordQuerySchema, response: { 200: recordListSchema } } },
+    {
+      schema: {
+        summary: 'List or search records',
+        querystring: recordQuerySchema,
+        response: { 200: recordListSchema },
+      },
+    },
     request => listRecords(backend, request.query, request.user),
   );
 
   server.get(
     '/records/available',
-    { schema: { querystring: availabilityQuerySchema, response: { 200: availabilitySchema } } },
+    {
+      schema: {
+        summary: 'Check which records you may still read',
+        querystring: availabilityQuerySchema,
+        response: { 200: availabilitySchema },
+      },
+    },
     request => checkAvailability(backend, request.query.ids, request.user),
   );
 
   server.get(
     '/records/:id',
-    { schema: { params: recordParams, response: { 200: archiveRecordSchema } } },
+    {
+      schema: {
+        summary: 'Read a record',
+        params: recordParams,
+        response: { 200: archiveRecordSchema },
+      },
+    },
     request => readRecord(backend, request.params.id, request.user),
   );
 
@@ -53,7 +71,11 @@ export const archiveRoutes: FastifyPluginAsyncZod<Backend> = async (server, back
     '/records',
     {
       config: { access: 'curator' },
-      schema: { body: recordContentSchema, response: { 201: archiveRecordSchema } },
+      schema: {
+        summary: 'Add a record',
+        body: recordContentSchema,
+        response: { 201: archiveRecordSchema },
+      },
     },
     async (request, reply) => {
       const record = await addRecord(backend, request.body, request.user);
@@ -66,6 +88,7 @@ export const archiveRoutes: FastifyPluginAsyncZod<Backend> = async (server, back
     {
       config: { access: 'curator' },
       schema: {
+        summary: 'Replace a record, unless it has changed since you read it',
         params: recordParams,
         body: recordUpdateSchema,
         response: { 200: archiveRecordSchema },
@@ -74,24 +97,55 @@ export const archiveRoutes: FastifyPluginAsyncZod<Backend> = async (server, back
     request => editRecord(backend, request.params.id, request.body, request.user),
   );
 
-  server.get('/countries', { schema: { response: { 200: countryListSchema } } }, async () => {
-    const codes = new Set(await records.publishedCountryCodes());
-    return {
-      items: countries.map(country => ({ ...country, hasRecords: codes.has(country.code) })),
-    };
-  });
-
-  server.get('/map/features', { schema: { response: { 200: mapFeaturesSchema } } }, () =>
-    records.publishedMapFeatures(),
+  server.get(
+    '/countries',
+    {
+      schema: {
+        summary: 'List countries, marking those that have records',
+        response: { 200: countryListSchema },
+      },
+    },
+    async () => {
+      const codes = new Set(await records.publishedCountryCodes());
+      return {
+        items: countries.map(country => ({ ...country, hasRecords: codes.has(country.code) })),
+      };
+    },
   );
 
-  server.get('/map/pages', { schema: { response: { 200: pinPageListSchema } } }, async () => ({
-    pages: await records.listPinPages(),
-  }));
+  server.get(
+    '/map/features',
+    {
+      schema: {
+        summary: "Read the map's routes, ports and expeditions",
+        response: { 200: mapFeaturesSchema },
+      },
+    },
+    () => records.publishedMapFeatures(),
+  );
+
+  server.get(
+    '/map/pages',
+    {
+      schema: {
+        summary: 'List the pages of wreck pins, with their versions',
+        response: { 200: pinPageListSchema },
+      },
+    },
+    async () => ({
+      pages: await records.listPinPages(),
+    }),
+  );
 
   server.get(
     '/map/pages/:page',
-    { schema: { params: pageParams, response: { 200: pinPageSchema } } },
+    {
+      schema: {
+        summary: 'Read a page of wreck pins',
+        params: pageParams,
+        response: { 200: pinPageSchema },
+      },
+    },
     async request => {
       const page = Number(request.params.page);
       const { version, pins } = (await records.findPinPage(page)) ?? emptyPage;

@@ -17,14 +17,24 @@ export const caseRoutes: FastifyPluginAsyncZod<Backend> = async (server, backend
     '/cases/edits',
     {
       config: { access: 'verified' },
-      schema: { body: editBatchSchema, response: { 200: editAnswersSchema } },
+      schema: {
+        summary: 'Apply a batch of edits to your cases',
+        body: editBatchSchema,
+        response: { 200: editAnswersSchema },
+      },
     },
     request => applyEdits(backend, request.user.id, request.body),
   );
 
   server.get(
     '/cases/changes',
-    { schema: { querystring: changesQuerySchema, response: { 200: changesSchema } } },
+    {
+      schema: {
+        summary: 'List the changes to your cases since a cursor',
+        querystring: changesQuerySchema,
+        response: { 200: changesSchema },
+      },
+    },
     request => listChanges(backend, request.user.id, request.query),
   );
 };

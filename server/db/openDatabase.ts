@@ -1,11 +1,10 @@
 import { sql } from 'kysely';
 import { Refusal } from '../http/Refusal';
-import { connect } from './connect';
+import { connect, type ConnectionOptions } from './connect';
 import type { Database } from './Database';
 import { migrate } from './migrate';
 
-/** Connects and migrates, and tells the operator plainly when the address does not work. */
-export async function openDatabase(url: string): Promise<Database> {
+async function prepareDatabase(url: string): Promise<void> {
   const database = connect(url);
   try {
     await sql`select 1`.execute(database).catch(error => {
@@ -14,9 +13,13 @@ export async function openDatabase(url: string): Promise<Database> {
       throw new Refusal('unavailable', `Cannot connect to PostgreSQL at DATABASE_URL: ${reason}`);
     });
     await migrate(database);
-    return database;
-  } catch (error) {
+  } finally {
     await database.destroy();
-    throw error;
   }
+}
+
+/** Migrates and connects, and tells the operator plainly when the address does not work. */
+export async function openDatabase(url: string, options?: ConnectionOptions): Promise<Database> {
+  await prepareDatabase(url);
+  return connect(url, options);
 }

@@ -1,19 +1,25 @@
 import type { User } from '@lagan/domain/accounts';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyContextConfig, FastifyInstance, FastifyRequest } from 'fastify';
 import { authenticate } from '../accounts/sessions';
 import type { Backend } from '../Backend';
 import { Refusal } from './Refusal';
 
+export type Access = 'guest' | 'user' | 'verified' | 'curator';
+
 declare module 'fastify' {
   interface FastifyContextConfig {
     /** Who may call the route. The default is any signed-in user. */
-    access?: 'guest' | 'user' | 'verified' | 'curator';
+    access?: Access;
   }
 
   interface FastifyRequest {
     /** Not set on routes that are open to guests. */
     user: User;
   }
+}
+
+export function accessOf(config: FastifyContextConfig): Access {
+  return config.access ?? 'user';
 }
 
 export function bearerToken(request: FastifyRequest): string {
@@ -34,7 +40,7 @@ export function requireCurator(user: User) {
 export function enforceAccess(server: FastifyInstance, backend: Backend) {
   server.decorateRequest('user');
   server.addHook('onRequest', async request => {
-    const { access = 'user' } = request.routeOptions.config;
+    const access = accessOf(request.routeOptions.config);
     if (access === 'guest') {
       return;
     }

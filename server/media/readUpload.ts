@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { MultipartFields, MultipartFile } from '@fastify/multipart';
 import { recordIdSchema } from '@lagan/domain/archive/commonFields';
 import { uuidSchema } from '@lagan/domain/cases/items';
@@ -20,7 +19,7 @@ const formLimits = {
 };
 
 const forRecordSchema = imageLabelSchema.extend({
-  id: mediaIdSchema.default(() => randomUUID()),
+  id: mediaIdSchema.optional(),
   recordId: recordIdSchema,
   position: z.coerce.number().int().min(0).max(limits.rowsInList).optional(),
 });
@@ -31,6 +30,13 @@ const forEvidenceSchema = z.object({
   evidenceId: uuidSchema,
   recordId: z.never('A file belongs to a record or to evidence, not both.').optional(),
 });
+
+const filePart = { file: z.file().describe('Send it after the other fields.') };
+
+export const uploadFormSchema = z.union([
+  forRecordSchema.extend(filePart).describe("A record's image or model, from a curator"),
+  forEvidenceSchema.omit({ recordId: true }).extend(filePart).describe('An evidence file'),
+]);
 
 export interface Upload {
   content: AsyncIterable<Buffer>;

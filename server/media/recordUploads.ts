@@ -18,7 +18,7 @@ export async function addRecordUpload(
 ): Promise<StoredMedia> {
   requireCurator(curator);
   const { records, media, files } = backend;
-  const { id, recordId, caption, position } = upload;
+  const { id = randomUUID(), recordId, caption, position } = upload;
   const place = { uploadedBy: curator.id, recordId, ownerId: null, caseId: null, evidenceId: null };
   if ((await records.find(recordId)) === null) {
     throw new Refusal('not_found', 'The record for this file is not in the Archive.');

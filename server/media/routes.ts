@@ -6,12 +6,13 @@ import type { Backend } from '../Backend';
 import { discardUnreadBody } from '../http/discardUnreadBody';
 import { openMedia } from './downloads';
 import { addEvidenceUpload } from './evidenceUploads';
-import { readUpload } from './readUpload';
+import { readUpload, uploadFormSchema } from './readUpload';
 import { toMediaFile } from './recordMedia';
 import { addRecordUpload } from './recordUploads';
 
 const mediaParams = z.object({ id: mediaIdSchema });
 const mediaQuery = z.object({ size: mediaSizeSchema.default('full') });
+const fileResponse = { description: 'The file', content: { '*/*': { schema: z.file() } } };
 
 export const mediaRoutes: FastifyPluginAsyncZod<Backend> = async (server, backend) => {
   await server.register(multipart);
@@ -19,8 +20,14 @@ export const mediaRoutes: FastifyPluginAsyncZod<Backend> = async (server, backen
   server.post(
     '/media',
     {
-      config: { access: 'verified' },
-      schema: { response: { 201: mediaFileSchema } },
+      config: {
+        access: 'verified',
+        streamed: { consumes: ['multipart/form-data'], body: uploadFormSchema },
+      },
+      schema: {
+        summary: 'Upload a file for a record or for evidence',
+        response: { 201: mediaFileSchema },
+      },
       onSend: discardUnreadBody,
     },
     async (request, reply) => {
@@ -35,7 +42,11 @@ export const mediaRoutes: FastifyPluginAsyncZod<Backend> = async (server, backen
 
   server.get(
     '/media/:id',
-    { schema: { params: mediaParams, querystring: mediaQuery }, compress: false },
+    {
+      config: { streamed: { response: { 200: fileResponse } } },
+      schema: { summary: 'Download a file', params: mediaParams, querystring: mediaQuery },
+      compress: false,
+    },
     async ({ params, query, user }, reply) => {
       const { mime, sizeBytes, content } = await openMedia(backend, params.id, query.size, user);
       // A cache must ask again each time, because the record may have been unpublished.

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { localDatabaseUrl } from '../../../dev/database';
 import { buildServer } from '../../buildServer';
-import { connect } from '../../db/connect';
+import { connect, isAnswering } from '../../db/connect';
+import type { Database } from '../../db/Database';
 import { openDatabase } from '../../db/openDatabase';
 import { createPostgresBackend } from '../../postgresBackend';
 import { describePostgresApi } from '../support/describeApi';
@@ -38,6 +39,27 @@ describePostgresApi('database outages', getApi => {
     await expect(getApi().database.transaction().execute(dropConnections)).rejects.toThrow();
 
     expect(await health()).toBe(204);
+  });
+
+  describe('when the database stalls', () => {
+    let database: Database;
+    const stall = (connection: Database) => sql`select pg_sleep(5)`.execute(connection);
+
+    beforeEach(() => {
+      database = connect(getApi().databaseUrl, { longestSilenceMs: 1_000 });
+    });
+
+    afterEach(() => database.destroy());
+
+    test('the query is given up', async () => {
+      await expect(stall(database)).rejects.toThrow('PostgreSQL has stopped answering.');
+    });
+
+    test("the next query does not inherit a transaction's dead connection", async () => {
+      await expect(database.transaction().execute(stall)).rejects.toThrow();
+
+      expect(await isAnswering(database)).toBe(true);
+    });
   });
 
   test.each(['/v1/health', '/v1/me'])('%s answers 503 without a database', async url => {
