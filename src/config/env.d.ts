@@ -1,4 +1,3 @@
-declare module '@env' {
-  export const API_URL: string | undefined;
-  export const GOOGLE_MAPS_API_KEY: string | undefined;
-}
+// In settings.ts, Babel replaces these names with their values from .env.
+declare const API_URL: string;
+declare const GOOGLE_MAPS_API_KEY: string;

@@ -1,4 +1,3 @@
-import { API_URL, GOOGLE_MAPS_API_KEY } from '@env';
 import { Platform } from 'react-native';
 
 export interface Settings {

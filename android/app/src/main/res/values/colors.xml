@@ -1,0 +1,3 @@
+<resources>
+    <color name="primary">#1565C0</color>
+</resources>
