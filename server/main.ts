@@ -1,3 +1,4 @@
+import { mkdir } from 'node:fs/promises';
 import closeWithGrace from 'close-with-grace';
 import { buildServer } from './buildServer';
 import { systemClock } from './clock';
@@ -16,6 +17,7 @@ const longestShutdownMs = 20_000;
 
 async function serve() {
   const settings = readServerSettings(process.env);
+  await mkdir(settings.MEDIA_DIR, { recursive: true });
   const database = await openDatabase(settings.DATABASE_URL, { longestSilenceMs: longestQueryMs });
   const backend = createPostgresBackend(database, {
     files: createDiskFileStore(settings.MEDIA_DIR),

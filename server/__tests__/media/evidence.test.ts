@@ -5,7 +5,7 @@ import { sampleGlb } from '../../../dev/samples/sampleGlb';
 import { samplePng } from '../../../dev/samples/sampleImages';
 import { samplePdf } from '../../../dev/samples/samplePdf';
 import { archiveClient } from '../archive/archiveClient';
-import { addCase, caseClient, caseId, edit, remove, update } from '../cases/caseClient';
+import { addCase, caseClient, caseId, remove, update } from '../cases/caseClient';
 import { describeApi } from '../support/describeApi';
 import { allFiles, mediaClient, mediaRequests } from './mediaClient';
 import { addEvidence, evidenceId, fields, fileId, fileUrl } from './sampleEvidence';
