@@ -1,4 +1,5 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useLabelInRow } from '../contexts/RowContext';
 import { colors } from '../styles/colors';
 import { radius, sizes, spacing } from '../styles/spacing';
 import { Icon, type IconName } from './Icon';
@@ -31,10 +32,11 @@ export function Button({
   disabled,
   style,
 }: Props) {
+  const spokenLabel = useLabelInRow(label);
   const color = labelColors[variant];
   return (
     <Touchable
-      aria-label={label}
+      aria-label={spokenLabel}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
       onPress={onPress}

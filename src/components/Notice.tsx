@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../styles/colors';
 import { radius, sizes, spacing } from '../styles/spacing';
+import { AlertText } from './AlertText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
 import { tones, type Tone } from './tones';
 
 interface Props {
@@ -18,9 +18,9 @@ export function Notice({ message, tone = 'info', icon = 'information-outline', a
   return (
     <View style={[styles.notice, { backgroundColor: colors[ground], borderColor: colors[stripe] }]}>
       <Icon name={icon} color={text} size={sizes.iconMedium} />
-      <Text role="alert" aria-live="polite" variant="label" color={text} style={styles.message}>
+      <AlertText variant="label" color={text} style={styles.message}>
         {message}
-      </Text>
+      </AlertText>
       {action && <Button variant="quiet" {...action} />}
     </View>
   );

@@ -1,9 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCoverScreens } from '../contexts/SheetContext';
 import { useBackButton } from '../hooks/useBackButton';
 import { colors } from '../styles/colors';
 import { radius, spacing } from '../styles/spacing';
@@ -22,10 +24,16 @@ interface Props {
  * A bottom sheet, open for as long as it is rendered. It is not a native modal, because iOS drops
  * a dialog or picker that opens while a native modal is closing.
  */
-export function Sheet({ title, onClose, isTall, children }: PropsWithChildren<Props>) {
+export function Sheet(props: PropsWithChildren<Props>) {
+  // It would lie over whichever screen is in front, so it waits for its own.
+  return useIsFocused() && <OpenSheet {...props} />;
+}
+
+function OpenSheet({ title, onClose, isTall, children }: PropsWithChildren<Props>) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   useBackButton(onClose);
+  useCoverScreens();
   useEffect(() => Keyboard.dismiss(), []);
 
   return (

@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { Portal } from 'react-native-paper';
 import { AccountProvider } from '../contexts/AccountContext';
 import { useSessionState } from '../contexts/SessionContext';
+import { SheetHost } from '../contexts/SheetContext';
 import { LaunchScreen } from '../screens/LaunchScreen/LaunchScreen';
 import { navigationTheme } from '../styles/theme';
 import { AccountStack } from './AccountStack';
@@ -24,9 +24,9 @@ export function SessionNavigator() {
   return (
     <AccountProvider session={session}>
       <NavigationContainer theme={navigationTheme}>
-        <Portal.Host>
+        <SheetHost>
           <AccountStack />
-        </Portal.Host>
+        </SheetHost>
       </NavigationContainer>
     </AccountProvider>
   );

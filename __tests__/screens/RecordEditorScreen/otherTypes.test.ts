@@ -63,6 +63,14 @@ test.each([
   expect(await read(FIRST_ID)).toMatchObject({ objectives });
 });
 
+test('rows with the same fields are told apart by name', async () => {
+  await openEditor(expedition);
+
+  await tap(expedition.title);
+
+  expect(await screen.findByLabelText('Description, Objective 2')).toHaveDisplayValue('Film her');
+});
+
 test('an empty row is pointed out', async () => {
   await openEditor();
   await startRecord('trade story');
@@ -123,3 +131,14 @@ test('a route point that cannot be read is named by its line', async () => {
 
   expect(await screen.findByText(/^Line 2:/)).toBeOnTheScreen();
 });
+
+test.each([trade, route])(
+  'the positions in a $type form are "Not for navigation"',
+  async content => {
+    await openEditor(content);
+
+    await tap(content.title);
+
+    expect(await screen.findByText('Not for navigation')).toBeOnTheScreen();
+  },
+);

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { translateRule } from '../../i18n/describeFailure';
 import { spacing } from '../../styles/spacing';
+import { AlertText } from '../AlertText';
 import { Text } from '../Text';
 
 interface Props {
@@ -19,9 +20,9 @@ export function Field({ label, hint, problem, children }: PropsWithChildren<Prop
       <Text variant="label">{label}</Text>
       {children}
       {problem !== undefined && (
-        <Text role="alert" aria-live="polite" variant="labelSmall" color="error">
+        <AlertText variant="labelSmall" color="error">
           {translateRule(t, problem)}
-        </Text>
+        </AlertText>
       )}
       {problem === undefined && hint !== undefined && (
         <Text variant="caption" color="textSecondary">

@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { RowContext } from '../../contexts/RowContext';
 import { spacing } from '../../styles/spacing';
 import { Card } from '../Card';
 import { IconButton } from '../IconButton';
@@ -44,7 +45,7 @@ export function MovableRow({ rows, index, rowName, children }: PropsWithChildren
           onPress={() => rows.remove(index)}
         />
       </View>
-      {children}
+      <RowContext value={rows.fields.length > 1 ? row : null}>{children}</RowContext>
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import { useController, type Control, type FieldValues, type Path } from 'react-
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button } from '../Button';
+import { NotForNavigation } from '../NotForNavigation';
 import { FieldRow } from './FieldRow';
 import { PositionPicker } from './PositionPicker';
 import { TextField } from './TextField';
@@ -44,6 +45,7 @@ export function PositionFields<Typed extends FieldValues, Valid>(props: Props<Ty
           />
         ))}
       </FieldRow>
+      <NotForNavigation />
       <Button
         variant="outlined"
         icon="map-marker-outline"

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { useLabelInRow } from '../../contexts/RowContext';
 import { colors } from '../../styles/colors';
 import { radius, sizes, spacing } from '../../styles/spacing';
 import { typography } from '../../styles/typography';
@@ -27,6 +28,7 @@ export function TextField<Typed extends FieldValues, Valid>(props: Props<Typed, 
   const { control, name, label, kind = 'text', hint, icon, onSubmit } = props;
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
+  const spokenLabel = useLabelInRow(label);
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const isPassword = kind === 'password' || kind === 'newPassword';
@@ -39,7 +41,7 @@ export function TextField<Typed extends FieldValues, Valid>(props: Props<Typed, 
         <TextInput
           {...keyboards[kind]}
           ref={field.ref}
-          aria-label={label}
+          aria-label={spokenLabel}
           value={field.value}
           onChangeText={field.onChange}
           onFocus={() => setIsFocused(true)}

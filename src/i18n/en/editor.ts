@@ -42,6 +42,7 @@ export const editor = {
     inUseHint: 'In words, such as "16th to 19th century".',
   },
   rows: {
+    control: '{{label}}, {{row}}',
     add: 'Add {{row}}',
     up: 'Move {{row}} up',
     down: 'Move {{row}} down',

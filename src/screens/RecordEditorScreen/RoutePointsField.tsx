@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/form/TextField';
 import { positionsText, typedPositions } from '../../components/form/typedValues';
+import { NotForNavigation } from '../../components/NotForNavigation';
 import { Section } from '../../components/Section';
 import { RoutePicker } from './RoutePicker';
 
@@ -37,6 +38,7 @@ export function RoutePointsField() {
         label={t('editor.route.points')}
         hint={t('editor.route.pointsHint')}
       />
+      <NotForNavigation />
       <Button
         variant="outlined"
         icon="map-marker-path"

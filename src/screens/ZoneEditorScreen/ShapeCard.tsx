@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AlertText } from '../../components/AlertText';
 import { Button } from '../../components/Button';
 import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
@@ -46,9 +47,9 @@ export function ShapeCard({ title, drawing, onNext }: Props) {
             {t(`zones.editor.hints.${hint}`)}
           </Text>
         ) : (
-          <Text role="alert" aria-live="polite" variant="label" color="error">
+          <AlertText variant="label" color="error">
             {translateRule(t, problem)}
-          </Text>
+          </AlertText>
         )}
       </View>
       <Button label={t('zones.editor.next')} disabled={areaKm2 === null} onPress={onNext} />

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -23,8 +22,6 @@ export function ZoneEditorScreen({ route }: ScreenProps<'ZoneEditor'>) {
   const camera = useStartingCamera(form, route.params.caseId);
   const mapRef = useRef<MapHandle>(null);
   const [sheet, setSheet] = useState<'coordinates' | 'details' | null>(null);
-  // A sheet lies over every screen, so it would linger while this one slides away.
-  const isFocused = useIsFocused();
 
   function startTyping() {
     drawing.beginStep();
@@ -40,7 +37,7 @@ export function ZoneEditorScreen({ route }: ScreenProps<'ZoneEditor'>) {
   }
 
   return (
-    <View aria-hidden={sheet !== null} style={styles.sea}>
+    <View style={styles.sea}>
       <ScreenStatusBar ground="light" />
       <View style={styles.sea}>
         {camera && <DrawingMap mapRef={mapRef} initialCamera={camera} drawing={drawing} />}
@@ -54,7 +51,7 @@ export function ZoneEditorScreen({ route }: ScreenProps<'ZoneEditor'>) {
       {sheet === 'coordinates' && (
         <CoordinatesSheet form={form} problem={drawing.problem} onClose={finishTyping} />
       )}
-      {sheet === 'details' && isFocused && (
+      {sheet === 'details' && (
         <DetailsSheet form={form} saving={saving} onClose={() => setSheet(null)} />
       )}
     </View>
