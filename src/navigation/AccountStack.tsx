@@ -19,6 +19,9 @@ import { Tabs } from './Tabs';
 
 const Stack = createStackNavigator<AccountRoutes>();
 
+// On these screens a drag from the left edge turns a model or pans a map, and must not go back.
+const draggedEdgeToEdge = { gestureEnabled: false };
+
 export function AccountStack() {
   const { emailVerified } = useUser();
 
@@ -27,15 +30,11 @@ export function AccountStack() {
     <Stack.Navigator screenOptions={stackOptions}>
       {!emailVerified && <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />}
       <Stack.Screen name="Tabs" component={Tabs} />
-      <Stack.Screen
-        name="ModelViewer"
-        component={ModelViewerScreen}
-        options={{ gestureEnabled: false }}
-      />
+      <Stack.Screen name="ModelViewer" component={ModelViewerScreen} options={draggedEdgeToEdge} />
       <Stack.Screen name="RecordEditor" component={RecordEditorScreen} />
       <Stack.Screen name="CaseEditor" component={CaseEditorScreen} />
       <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
-      <Stack.Screen name="ZoneEditor" component={ZoneEditorScreen} />
+      <Stack.Screen name="ZoneEditor" component={ZoneEditorScreen} options={draggedEdgeToEdge} />
       <Stack.Screen name="EvidenceEditor" component={EvidenceEditorScreen} />
       <Stack.Screen name="DocumentViewer" component={DocumentViewerScreen} />
       <Stack.Screen name="SendToBoard" component={SendToBoardScreen} />

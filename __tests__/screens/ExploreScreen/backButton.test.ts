@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import { fillIn, openTab, tap } from '../../support/actions';
 import { exploreWith, offCadiz } from './exploring';
@@ -52,4 +52,17 @@ test("Android's back button ends a search", async () => {
   pressBack();
 
   expect(screen.getByLabelText('Search wrecks')).toHaveDisplayValue('');
+});
+
+test("Android's back button closes a sheet first, even after the preview under it changes", async () => {
+  const pressBack = giveBackButton();
+  await exploreWith(offCadiz);
+  await tap('Santa Clara');
+  const preview = screen.getByRole('heading', { name: 'Santa Clara' });
+  await tap('My location');
+  fireEvent(preview, 'layout', { nativeEvent: { layout: { height: 240 } } });
+
+  pressBack();
+
+  expect(screen.queryByText('Use your location?')).toBeNull();
 });
