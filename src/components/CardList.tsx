@@ -15,7 +15,6 @@ export function CardList<Item>(props: FlashListProps<Item>) {
       // Otherwise a new first card arrives above the top edge, out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
       ItemSeparatorComponent={Gap}
-      ListHeaderComponentStyle={styles.header}
       contentContainerStyle={styles.content}
       {...props}
     />
@@ -25,6 +24,5 @@ export function CardList<Item>(props: FlashListProps<Item>) {
 const styles = StyleSheet.create({
   // The last card can scroll clear of a floating button.
   content: { padding: spacing.regular, paddingBottom: sizes.touchTarget + spacing.huge },
-  header: { gap: spacing.medium, paddingBottom: spacing.medium },
   gap: { height: spacing.medium },
 });

@@ -18,7 +18,7 @@ export function EmptyState({ icon, title, message, children }: PropsWithChildren
       <Text role="heading" variant="heading" align="center">
         {title}
       </Text>
-      <Text variant="bodySmall" color="textSecondary" align="center">
+      <Text variant="bodySmall" color="textSecondary" align="center" style={styles.message}>
         {message}
       </Text>
       {children}
@@ -28,4 +28,5 @@ export function EmptyState({ icon, title, message, children }: PropsWithChildren
 
 const styles = StyleSheet.create({
   state: { alignItems: 'center', gap: spacing.medium, padding: spacing.wide },
+  message: { alignSelf: 'stretch' },
 });

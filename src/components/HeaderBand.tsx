@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../styles/colors';
 import { sizes, spacing } from '../styles/spacing';
+import { barTextGrowth } from '../styles/typography';
 import { HelpButton, type HelpTopic } from './HelpButton';
 import { IconButton } from './IconButton';
 import { ScreenStatusBar } from './ScreenStatusBar';
@@ -44,11 +45,17 @@ export function HeaderBand(props: PropsWithChildren<Props>) {
             variant={isTabRoot ? 'title' : 'titleSmall'}
             color="onPrimary"
             numberOfLines={2}
+            maxFontSizeMultiplier={barTextGrowth}
           >
             {title}
           </Text>
           {subtitle !== undefined && (
-            <Text variant="bodySmall" color="onPrimary" numberOfLines={2}>
+            <Text
+              variant="bodySmall"
+              color="onPrimary"
+              numberOfLines={2}
+              maxFontSizeMultiplier={barTextGrowth}
+            >
               {subtitle}
             </Text>
           )}

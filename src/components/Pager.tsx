@@ -1,5 +1,5 @@
 import { Children, useEffect, useRef, useState, type PropsWithChildren } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 interface Props {
   index: number;
@@ -44,10 +44,14 @@ export function Pager({ index, onSwipe, children }: PropsWithChildren<Props>) {
       onScroll={event => follow(event.nativeEvent.contentOffset.x)}
     >
       {Children.map(children, (page, pageIndex) => (
-        <View aria-hidden={pageIndex !== index} style={{ width }}>
+        <View aria-hidden={pageIndex !== index} style={[styles.page, { width }]}>
           {page}
         </View>
       ))}
     </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  page: { height: '100%' },
+});

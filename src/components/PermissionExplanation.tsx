@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 import type { PermissionName } from '../device/Permissions';
+import { spacing } from '../styles/spacing';
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
@@ -22,10 +24,16 @@ export function PermissionExplanation({ name, onContinue, onDecline }: Props) {
   const { t } = useTranslation();
   return (
     <Sheet title={t(`permissions.${name}.title`)} onClose={onDecline}>
-      <IconBadge name={permissionIcons[name]} isLarge />
-      <Text align="center">{t(`permissions.${name}.reason`)}</Text>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.reason}>
+        <IconBadge name={permissionIcons[name]} isLarge />
+        <Text align="center">{t(`permissions.${name}.reason`)}</Text>
+      </ScrollView>
       <Button label={t('permissions.continue')} onPress={onContinue} />
       <Button variant="quiet" label={t('permissions.notNow')} onPress={onDecline} />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  reason: { gap: spacing.medium },
+});

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../styles/colors';
 import { radius, sizes, spacing } from '../styles/spacing';
+import { barTextGrowth } from '../styles/typography';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -23,7 +24,12 @@ export function Segments<Choice extends string>(props: Props<Choice>) {
           onPress={() => onChoose(choice)}
           style={[styles.segment, choice === chosen && styles.chosen]}
         >
-          <Text variant="label" color={choice === chosen ? 'onPrimary' : 'text'} align="center">
+          <Text
+            variant="label"
+            color={choice === chosen ? 'onPrimary' : 'text'}
+            align="center"
+            maxFontSizeMultiplier={barTextGrowth}
+          >
             {labelOf(choice)}
           </Text>
         </Touchable>

@@ -7,6 +7,7 @@ import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { colors } from '../styles/colors';
 import { radius, sizes, spacing } from '../styles/spacing';
+import { barTextGrowth } from '../styles/typography';
 import type { TabRoutes } from './routes';
 
 const tabs = {
@@ -15,9 +16,6 @@ const tabs = {
   ResearchTab: { icon: 'folder-search', label: 'common.tabs.research' },
   ProfileTab: { icon: 'account', label: 'common.tabs.profile' },
 } as const;
-
-// Four labels share the width of a small phone, so they cannot grow as far as other text.
-const LABEL_GROWTH = 1.4;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
@@ -48,7 +46,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             <Text
               variant="labelSmall"
               color={isOpen ? 'primary' : 'textSecondary'}
-              maxFontSizeMultiplier={LABEL_GROWTH}
+              maxFontSizeMultiplier={barTextGrowth}
             >
               {t(label)}
             </Text>

@@ -18,3 +18,6 @@ export const typography = {
   labelSmall: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 16 },
   caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
 } as const;
+
+/** Text in a bar that never scrolls away grows only this far, to leave room for the content. */
+export const barTextGrowth = 1.3;

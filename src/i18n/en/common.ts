@@ -22,7 +22,7 @@ export const common = {
   clearSearch: 'Clear search',
   showTyping: 'Show what you typed',
   hideTyping: 'Hide what you typed',
-  fixFields: 'Some fields need another look. They are marked in red.',
+  fixFields: 'Check the marked fields.',
   discard: {
     title: 'Discard changes?',
     message: 'What you changed here has not been saved.',

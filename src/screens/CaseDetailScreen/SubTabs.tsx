@@ -4,6 +4,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { colors } from '../../styles/colors';
 import { sizes, spacing } from '../../styles/spacing';
+import { barTextGrowth } from '../../styles/typography';
 
 const subTabs = ['dossier', 'notes', 'zones', 'evidence', 'board'] as const;
 
@@ -32,7 +33,11 @@ export function SubTabs({
             onPress={() => onChoose(subTab)}
             style={[styles.tab, subTab === chosen && styles.chosen]}
           >
-            <Text variant="label" color={subTab === chosen ? 'primary' : 'textSecondary'}>
+            <Text
+              variant="label"
+              color={subTab === chosen ? 'primary' : 'textSecondary'}
+              maxFontSizeMultiplier={barTextGrowth}
+            >
               {t(`${subTab}.title`)}
             </Text>
           </Touchable>

@@ -48,6 +48,7 @@ export function FilterSheet({ contents, filter, onApply, onClose }: Props) {
               name={name}
               kind="signedNumber"
               label={t(`explore.filters.${name}`)}
+              hint={t('editor.fields.yearHint')}
             />
           ))}
         </FieldRow>

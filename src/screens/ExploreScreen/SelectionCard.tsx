@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.regular,
     paddingRight: spacing.tiny,
   },
-  title: { flex: 1, paddingVertical: spacing.small },
+  title: { flex: 1, marginVertical: spacing.small },
 });

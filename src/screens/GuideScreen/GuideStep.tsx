@@ -41,7 +41,7 @@ export function GuideStep({ step }: { step: (typeof steps)[number] }) {
 
 const styles = StyleSheet.create({
   sea: { flex: 1, justifyContent: 'center', padding: spacing.large },
-  // The same height on every step, so that the shoreline holds still during a swipe.
-  words: { flexGrow: 0, height: sizes.guideWords },
+  // Room for the longest step, so the shoreline holds still during a swipe. Large text takes more.
+  words: { flexGrow: 0, minHeight: sizes.guideWords, maxHeight: '55%' },
   wordsContent: { gap: spacing.small, padding: spacing.large, paddingBottom: 0 },
 });

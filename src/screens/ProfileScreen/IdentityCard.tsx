@@ -13,7 +13,9 @@ export function IdentityCard({ user }: { user: User }) {
     <Card style={styles.card}>
       <IconBadge name="account" isLarge />
       <View style={styles.texts}>
-        <Text variant="heading">{user.displayName}</Text>
+        <Text variant="heading" numberOfLines={2}>
+          {user.displayName}
+        </Text>
         <Text variant="bodySmall" color="textSecondary">
           {user.email}
         </Text>

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { VerificationReminder } from '../../components/VerificationReminder';
@@ -27,7 +28,9 @@ export function AddToDossierButton({ recordId }: { recordId: string }) {
           {emailVerified ? (
             <CasePicker recordId={recordId} onAdded={close} />
           ) : (
-            <VerificationReminder onVerify={verify} />
+            <ScrollView alwaysBounceVertical={false}>
+              <VerificationReminder onVerify={verify} />
+            </ScrollView>
           )}
         </Sheet>
       )}

@@ -7,13 +7,17 @@ import { Pill, PillRow } from '../../components/Pill';
 import { Text } from '../../components/Text';
 import { spacing } from '../../styles/spacing';
 
+// In the largest type, a longer title would push the record's buttons off the screen.
+const LONG_TITLE = 60;
+
 export function RecordHeading({ record }: { record: ArchiveRecord }) {
   const { t } = useTranslation();
   const period = recordPeriod(record);
+  const isLong = record.title.length > LONG_TITLE;
 
   return (
     <View style={styles.heading}>
-      <Text role="heading" variant="title" selectable>
+      <Text role="heading" variant={isLong ? 'heading' : 'title'} selectable>
         {record.title}
       </Text>
       <PillRow>

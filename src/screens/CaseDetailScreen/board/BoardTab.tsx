@@ -2,7 +2,7 @@ import { cardsIn } from '@lagan/domain/cases/board';
 import { boardColumnSchema, type BoardColumn } from '@lagan/domain/cases/items';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { CaseNotices } from '../../../components/cases/CaseNotices';
 import { FloatingButton } from '../../../components/FloatingButton';
 import { Pager } from '../../../components/Pager';
@@ -28,7 +28,11 @@ export function BoardTab({ caseId }: { caseId: string }) {
 
   return (
     <>
-      <View style={styles.top}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={styles.top}
+        contentContainerStyle={styles.topContent}
+      >
         <CaseNotices caseId={caseId} />
         <Segments
           choices={columns}
@@ -41,7 +45,7 @@ export function BoardTab({ caseId }: { caseId: string }) {
           }
           onChoose={setShown}
         />
-      </View>
+      </ScrollView>
       <Pager index={columns.indexOf(shown)} onSwipe={index => setShown(columns[index])}>
         {columns.map(column => (
           <Column key={column} column={column} cards={cardsOf(column)} />
@@ -53,5 +57,11 @@ export function BoardTab({ caseId }: { caseId: string }) {
 }
 
 const styles = StyleSheet.create({
-  top: { gap: spacing.medium, paddingHorizontal: spacing.regular, paddingTop: spacing.regular },
+  // Several notices at once must not squeeze the cards off a small screen.
+  top: { flexGrow: 0, flexShrink: 0, maxHeight: '35%' },
+  topContent: {
+    gap: spacing.medium,
+    paddingHorizontal: spacing.regular,
+    paddingTop: spacing.regular,
+  },
 });

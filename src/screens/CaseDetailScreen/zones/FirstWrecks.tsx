@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.medium,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });
