@@ -8,6 +8,7 @@ const untranspiledPackages = [
   'supercluster',
   'kdbush',
   'uuid',
+  'yaml',
 ];
 
 const phone = {

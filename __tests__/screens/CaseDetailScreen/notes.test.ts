@@ -2,6 +2,7 @@ import { deleting, updating } from '@lagan/domain/cases/intents';
 import { screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 import { choose, fillIn, tap } from '../../support/actions';
 import { restart } from '../../support/app';
+import { aDayAgo } from '../../support/aDayAgo';
 import { addNote, goToCase, newNote, openCaseAt, saveForm } from '../../support/cases';
 
 test('Acceptance check 9: offline edit', async () => {
@@ -105,7 +106,7 @@ describe("when this phone's text loses to a later one", () => {
     phone.goOffline();
     await tap('Bell');
     await fillIn({ Note: 'Monday' });
-    await saveForm();
+    await aDayAgo(saveForm);
     await otherPhone.does(contents =>
       updating(contents.allOf('note')[0], { type: 'note', body: 'Tuesday' }),
     );
