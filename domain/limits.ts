@@ -41,6 +41,10 @@ export const limits = {
   imagesPerRecord: 60,
   mediaCacheBytes: 500 * megabyte,
 
+  importRows: 250_000,
+  importColumns: 500,
+  importBytes: 100 * megabyte,
+
   caseTitleLength: 80,
   caseDescriptionLength: 2_000,
   noteLength: 10_000,

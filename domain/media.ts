@@ -11,6 +11,7 @@ export const mediaIdSchema = z.uuid().toLowerCase();
 export const imageLabelSchema = z.object({
   id: mediaIdSchema,
   caption: textSchema(limits.shortTextLength).default(''),
+  credit: textSchema(limits.shortTextLength).default(''),
 });
 
 export const mediaFileSchema = imageLabelSchema.extend({

@@ -4,6 +4,7 @@ import { formatNumber } from '../numbers';
 import { latitudeSchema, longitudeSchema } from '../positions';
 import { textSchema } from '../text';
 import { commonFieldsSchema, optionalYearSchema } from './commonFields';
+import { sourcesSchema } from './sources';
 
 export const positionAccuracySchema = z.enum(['exact', 'approximate', 'unknown']);
 
@@ -18,6 +19,8 @@ export const wreckSchema = commonFieldsSchema
     lat: latitudeSchema.nullable().default(null),
     lon: longitudeSchema.nullable().default(null),
     positionAccuracy: positionAccuracySchema,
+    /** Researchers get a protected site's position rounded, and marked as approximate. */
+    isProtected: z.boolean().default(false),
     vesselType: textSchema(limits.shortTextLength).default(''),
     builtYear: optionalYearSchema,
     lostYear: optionalYearSchema,
@@ -26,6 +29,7 @@ export const wreckSchema = commonFieldsSchema
     tonnage: measureSchema(limits.tonnage),
     depthM: measureSchema(limits.depthM),
     history: textSchema(limits.longTextLength).default(''),
+    sources: sourcesSchema,
   })
   .refine(wreck => wreck.positionAccuracy === 'unknown' || wreck.lat !== null, {
     path: ['lat'],

@@ -8,6 +8,7 @@ import { evidence } from './en/evidence';
 import { explore } from './en/explore';
 import { guide } from './en/guide';
 import { help } from './en/help';
+import { imports } from './en/imports';
 import { media } from './en/media';
 import { modelViewer } from './en/modelViewer';
 import { profile } from './en/profile';
@@ -28,6 +29,7 @@ const translation = {
   failures,
   guide,
   help,
+  imports,
   media,
   modelViewer,
   notes,

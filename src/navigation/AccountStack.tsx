@@ -13,6 +13,7 @@ import { GuideScreen } from '../screens/GuideScreen/GuideScreen';
 import { DisplayNameScreen } from '../screens/DisplayNameScreen/DisplayNameScreen';
 import { ChangePasswordScreen } from '../screens/ChangePasswordScreen/ChangePasswordScreen';
 import { DeleteAccountScreen } from '../screens/DeleteAccountScreen/DeleteAccountScreen';
+import { ImportOptionsScreen } from '../screens/ImportOptionsScreen/ImportOptionsScreen';
 import type { AccountRoutes } from './routes';
 import { stackOptions } from './stackOptions';
 import { Tabs } from './Tabs';
@@ -42,6 +43,7 @@ export function AccountStack() {
       <Stack.Screen name="DisplayName" component={DisplayNameScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      <Stack.Screen name="ImportOptions" component={ImportOptionsScreen} />
     </Stack.Navigator>
   );
 }

@@ -25,7 +25,12 @@ export type ResearchRoutes = RecordRoutes & {
   EvidenceDetail: ItemParams;
   NeedsAttention: undefined;
 };
-export type ProfileRoutes = { Profile: undefined; CuratorRecords: undefined };
+export type ProfileRoutes = {
+  Profile: undefined;
+  CuratorRecords: undefined;
+  Imports: undefined;
+  Import: { importId: string };
+};
 
 export type TabRoutes = {
   ExploreTab: NavigatorScreenParams<ExploreRoutes> | undefined;
@@ -52,6 +57,7 @@ export type AccountRoutes = {
   DocumentViewer: ItemParams;
   SendToBoard: { caseId: string };
   ModelViewer: { title: string; modelFileId: string };
+  ImportOptions: { importId: string };
   RecordEditor: { recordId: string } | { type: RecordType };
 };
 

@@ -12,6 +12,7 @@ import { Text } from '../Text';
 export interface ViewedImage {
   uri: string;
   caption: string;
+  credit?: string;
 }
 
 interface Props {
@@ -51,7 +52,8 @@ export function FullscreenImages({ images, initialIndex, onClose }: Props) {
           {images[index].caption}
         </Text>
         {hasSeveral && (
-          <Text variant="caption" color="onPrimary" align="center">
+  {Boolean(images[index].credit) && <Text variant="caption" color="onPrimary" align="center">{images[index].credit}</Text>}
+        <Text variant="caption" color="onPrimary" align="center">
             {t('media.place', { number: index + 1, total: images.length })}
           </Text>
         )}

@@ -33,6 +33,9 @@ export const records = {
   metres: '{{value}} m',
   position: 'Position',
   approximatePosition: 'Approximate position',
+  protectedSite: 'Protected site',
+  protectedForReader: 'This is a protected site, so its position is rounded to 0.1°.',
+  protectedForCurator: 'This is a protected site. Only curators see this exact position.',
   unknownPosition: 'The position of this wreck is not known.',
   expeditions: 'Expeditions',
 

@@ -27,6 +27,9 @@ export const editor = {
     yearHint: '-20 means 20 BC',
     accuracy: 'Accuracy',
     accuracies: { exact: 'Exact', approximate: 'Approximate', unknown: 'Unknown' },
+    protectedHint:
+      'Researchers see the position rounded to 0.1°. Keep the exact one out of the texts.',
+    credit: 'Credit',
     builtYear: 'Year built',
     lostYear: 'Year lost',
     lengthM: 'Length (m)',

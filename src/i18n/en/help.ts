@@ -174,6 +174,27 @@ export const help = {
       },
     ],
   },
+  imports: {
+    title: 'Importing a register',
+    tips: [
+      {
+        heading: 'Check the columns',
+        text: 'Usual headers are matched for you. Change any match, and give a country or a unit where the file has none.',
+      },
+      {
+        heading: 'Problems',
+        text: 'A cell that cannot be read is left empty and listed with its row. The rest of that wreck is still imported.',
+      },
+      {
+        heading: 'Protected sites',
+        text: 'Mark war graves and the like before you publish, by a column or for the whole file.',
+      },
+      {
+        heading: 'Updating a register',
+        text: 'Import the newer file under the same register name. Wrecks are matched by reference, and keep their media and protection.',
+      },
+    ],
+  },
   editor: {
     title: 'The curator editor',
     tips: [

@@ -2,6 +2,7 @@ import { recordTypeSchema } from '@lagan/domain/archive/commonFields';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '../../components/ActionSheet';
+import { Button } from '../../components/Button';
 import { FloatingButton } from '../../components/FloatingButton';
 import { HeaderBand } from '../../components/HeaderBand';
 import { Page } from '../../components/Page';
@@ -30,12 +31,20 @@ export function CuratorRecordsScreen() {
         emptyAdvice={t('editor.emptyAdvice')}
         onOpen={record => navigation.navigate('RecordEditor', { recordId: record.id })}
         controls={
-          <Segments
-            choices={statuses}
-            chosen={status}
-            labelOf={each => t(`editor.statuses.${each}`)}
-            onChoose={setStatus}
-          />
+          <>
+            <Segments
+              choices={statuses}
+              chosen={status}
+              labelOf={each => t(`editor.statuses.${each}`)}
+              onChoose={setStatus}
+            />
+            <Button
+              variant="outlined"
+              icon="table-arrow-up"
+              label={t('imports.title')}
+              onPress={() => navigation.navigate('Imports')}
+            />
+          </>
         }
       />
       <FloatingButton

@@ -5,8 +5,9 @@ import { Icon } from '../../components/Icon';
 import { MediaImage } from '../../components/media/CoverImage';
 import { recordIcons } from '../../components/records/recordIcons';
 import { SeaGradient } from '../../components/SeaGradient';
+import { Text } from '../../components/Text';
 import { colors } from '../../styles/colors';
-import { sizes } from '../../styles/spacing';
+import { sizes, spacing } from '../../styles/spacing';
 
 /** The record's first image, over a drawn sea that shows while there is none. */
 export function HeaderImage({ record }: { record: ArchiveRecord }) {
@@ -26,10 +27,23 @@ export function HeaderImage({ record }: { record: ArchiveRecord }) {
       </Svg>
       <Icon name={recordIcons[record.type]} color="onPrimary" size={sizes.thumbnail} />
       {cover && <MediaImage id={cover.id} size="screen" label={cover.caption || record.title} />}
+      {Boolean(cover?.credit) && (
+        <Text variant="caption" color="onPrimary" numberOfLines={2} style={styles.credit}>
+          {cover?.credit}
+        </Text>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  credit: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: spacing.small,
+    paddingVertical: spacing.tiny,
+    backgroundColor: colors.scrimDeep,
+  },
   header: { height: sizes.headerImage, alignItems: 'center', justifyContent: 'center' },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { LinkedSection } from './LinkedSection';
 import { PositionSection } from './PositionSection';
 import { ProseSection } from './ProseSection';
+import { SourcesSection } from './SourcesSection';
 import { TechnicalSection } from './TechnicalSection';
 
 export function WreckSections({ wreck }: { wreck: WreckRecord }) {
@@ -13,6 +14,7 @@ export function WreckSections({ wreck }: { wreck: WreckRecord }) {
       <TechnicalSection wreck={wreck} />
       <PositionSection wreck={wreck} />
       <LinkedSection title={t('records.expeditions')} records={wreck.linked} />
+      <SourcesSection sources={wreck.sources} />
     </>
   );
 }

@@ -51,6 +51,11 @@ export function ImagesField() {
                 kind="sentence"
                 label={t('media.caption')}
               />
+              <TextField
+                control={control}
+                name={`images.${index}.label.credit`}
+                label={t('editor.fields.credit')}
+              />
             </View>
           </View>
         </MovableRow>

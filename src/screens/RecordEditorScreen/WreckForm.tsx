@@ -3,6 +3,7 @@ import type { WreckRecord } from '@lagan/domain/archive/record';
 import { positionAccuracySchema } from '@lagan/domain/archive/wreck';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { CheckField } from '../../components/form/CheckField';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { FieldRow } from '../../components/form/FieldRow';
 import { PositionFields } from '../../components/form/PositionFields';
@@ -11,6 +12,7 @@ import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { PeriodFields } from './CommonFields';
 import { RecordForm } from './RecordForm';
+import { SourcesField } from './SourcesField';
 import { wreckFormSchema, wreckValuesOf } from './wreckValues';
 
 export function WreckForm({ wreck }: { wreck?: WreckRecord }) {
@@ -35,6 +37,12 @@ export function WreckForm({ wreck }: { wreck?: WreckRecord }) {
         {accuracy !== 'unknown' && (
           <PositionFields control={control} names={{ lat: 'lat', lon: 'lon' }} />
         )}
+        <CheckField
+          control={control}
+          name="isProtected"
+          label={t('records.protectedSite')}
+          hint={t('editor.fields.protectedHint')}
+        />
       </Section>
       <Section title={t('records.technicalData')}>
         <TextField control={control} name="vesselType" label={t('records.vesselType')} />
@@ -77,6 +85,7 @@ export function WreckForm({ wreck }: { wreck?: WreckRecord }) {
         </Text>
         <PeriodFields />
       </Section>
+      <SourcesField />
     </RecordForm>
   );
 }

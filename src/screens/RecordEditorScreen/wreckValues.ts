@@ -11,6 +11,7 @@ import {
   yearText,
 } from '../../components/form/typedValues';
 import { commonValuesOf, typedCommonFields } from './commonValues';
+import { sourceRowsOf, typedSources } from './SourcesField';
 
 const typedWreck = typedCommonFields.extend({
   type: z.literal('wreck'),
@@ -25,6 +26,8 @@ const typedWreck = typedCommonFields.extend({
   tonnage: typedNumber,
   depthM: typedNumber,
   history: z.string(),
+  isProtected: z.boolean(),
+  sources: typedSources,
 });
 
 export type WreckValues = z.input<typeof typedWreck>;
@@ -54,5 +57,7 @@ export function wreckValuesOf(wreck?: WreckRecord): WreckValues {
     tonnage: numberText(wreck?.tonnage),
     depthM: numberText(wreck?.depthM),
     history: wreck?.history ?? '',
+    isProtected: wreck?.isProtected ?? false,
+    sources: sourceRowsOf(wreck?.sources),
   };
 }

@@ -10,6 +10,7 @@ import { startSyncing } from '../cases/syncSchedule';
 import { watchConnection } from '../connection';
 import { openEvidenceFiles } from '../evidence/evidenceFiles';
 import { fieldsToSend, isForEvidence } from '../evidence/fileUses';
+import { createRegisterImports } from '../imports/registerImports';
 import { createMediaCache } from '../media/mediaCache';
 import { createUploadQueue } from '../media/uploadQueue';
 import { createPinIndex } from '../pins/pinIndex';
@@ -57,6 +58,7 @@ export function openAccount(device: Device, { token, user }: Session, onExpired:
     storage,
     connection,
     archive,
+    imports: createRegisterImports({ api, mediaApi, files }),
     pins,
     media,
     uploads,

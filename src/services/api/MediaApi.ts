@@ -1,4 +1,5 @@
 import { mediaFileSchema, type MediaSize } from '@lagan/domain/media';
+import type { z } from 'zod';
 import type { TransferRequest, Transfers, UploadRequest } from '../../device/Transfers';
 import { parseJson } from '../json';
 import { ApiError } from './ApiError';
@@ -12,6 +13,11 @@ type Unaddressed<Request> = Omit<Request, 'path' | 'headers'>;
 
 /** Every failure is an `ApiError`. */
 export interface MediaApi {
+  postFile<Answer>(
+    path: string,
+    answerSchema: z.ZodType<Answer>,
+    request: Unaddressed<UploadRequest>,
+  ): Promise<Answer>;
   upload(request: Unaddressed<UploadRequest>): Promise<void>;
   download(id: string, size: MediaSize, request: Unaddressed<TransferRequest>): Promise<void>;
 }
@@ -51,17 +57,25 @@ async function unlessStalled<Answer>(
 }
 
 export function createMediaApi(transfers: Transfers, bearer: Bearer): MediaApi {
+  const postFile: MediaApi['postFile'] = async (path, answerSchema, request) => {
+    const address = addressTo(path, bearer);
+    const response = await unlessStalled(request, controls =>
+      transfers.upload({ ...request, ...address, ...controls }),
+    );
+    requireSuccess(response, bearer);
+    // A Wi-Fi portal's page must not pass for a receipt, or the phone's copy would be deleted.
+    const answer = parseJson(answerSchema, response.body);
+    if (answer === null) {
+      throw new ApiError('unreachable');
+    }
+    return answer;
+  };
+
   return {
+    postFile,
+
     async upload(request) {
-      const address = addressTo('media', bearer);
-      const response = await unlessStalled(request, controls =>
-        transfers.upload({ ...request, ...address, ...controls }),
-      );
-      requireSuccess(response, bearer);
-      // A Wi-Fi portal's page must not pass for a receipt, or the phone's copy would be deleted.
-      if (!parseJson(mediaFileSchema, response.body)) {
-        throw new ApiError('unreachable');
-      }
+      await postFile('media', mediaFileSchema, request);
     },
 
     async download(id, size, request) {

@@ -1,4 +1,4 @@
-import type { RecordList, RecordSummary } from '@lagan/domain/archive/listing';
+import type { RecordSummary } from '@lagan/domain/archive/listing';
 import type { MapFeatures } from '@lagan/domain/archive/mapFeatures';
 import {
   summaryOf,
@@ -8,7 +8,7 @@ import {
 } from '@lagan/domain/archive/record';
 import type { CountryList } from '@lagan/domain/countries';
 import type { Storage } from '../../device/storage';
-import { listPath, passesFilter, type ListFilter } from './listFilter';
+import { passesFilter, type ListFilter } from './listFilter';
 import { createRecordCopies, recordKey, type CopySources } from './recordCopies';
 import { openStoredQueries } from './storedQueries';
 
@@ -41,8 +41,6 @@ export function createArchive({ api, media, storage }: CopySources & { storage: 
       queryKey: ['mapFeatures'],
       queryFn: () => api.get<MapFeatures>('map/features'),
     },
-
-    list: (filter: ListFilter, cursor: string) => api.get<RecordList>(listPath(filter, cursor)),
 
     async listCopies(filter: ListFilter): Promise<RecordSummary[]> {
       return [...(await copies.readAll()).values()]

@@ -2,7 +2,6 @@ import type { RecordType } from '@lagan/domain/archive/commonFields';
 import type { RecordQuery } from '@lagan/domain/archive/listing';
 import type { ArchiveRecord } from '@lagan/domain/archive/record';
 import { containsText } from '@lagan/domain/folding';
-import { withQuery } from '../api/withQuery';
 
 export interface ListFilter {
   types?: RecordType[];
@@ -11,14 +10,8 @@ export interface ListFilter {
   status?: RecordQuery['status'];
 }
 
-export function listPath(filter: ListFilter, cursor: string): string {
-  return withQuery('records', {
-    type: filter.types?.join(),
-    country: filter.countryCodes?.join(),
-    q: filter.search,
-    status: filter.status,
-    cursor,
-  });
+export function parametersOf({ types, countryCodes, search, status }: ListFilter) {
+  return { type: types?.join(), country: countryCodes?.join(), q: search, status };
 }
 
 export function passesFilter(record: ArchiveRecord, filter: ListFilter): boolean {
