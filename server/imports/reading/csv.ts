@@ -1,6 +1,6 @@
 import { isUtf8 } from 'node:buffer';
 import Papa from 'papaparse';
-import { Refusal } from '../http/Refusal';
+import { Refusal } from '../../http/Refusal';
 
 interface Row {
   /** As a spreadsheet shows it: the headers are row 1. */
