@@ -93,10 +93,10 @@ export function createMemoryMediaStore(): MemoryMediaStore {
       rowsOf(recordId)
         .filter(row => removedMediaIds.includes(row.id))
         .forEach(remove);
-      images.forEach(({ id, caption }, position) => {
+      images.forEach(({ id, caption, credit }, position) => {
         const row = rows.get(id);
         if (row?.recordId === recordId) {
-          rows.set(id, { ...row, caption, position });
+          rows.set(id, { ...row, caption, credit, position });
         }
       });
     },

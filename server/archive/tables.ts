@@ -1,5 +1,6 @@
 import type { RecordStatus, RecordType } from '@lagan/domain/archive/commonFields';
 import type { ExpeditionRecord, RouteRecord, TradeRecord } from '@lagan/domain/archive/record';
+import type { Source } from '@lagan/domain/archive/sources';
 import type { PositionAccuracy } from '@lagan/domain/archive/wreck';
 import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 
@@ -23,6 +24,7 @@ interface WrecksTable {
   lat: number | null;
   lon: number | null;
   positionAccuracy: PositionAccuracy;
+  isProtected: boolean;
   vesselType: string;
   builtYear: number | null;
   lostYear: number | null;
@@ -31,6 +33,7 @@ interface WrecksTable {
   tonnage: number | null;
   depthM: number | null;
   history: string;
+  sources: JSONColumnType<Source[]>;
   /** The wreck's id in the register that it was imported from. */
   reference: string | null;
 }
@@ -41,7 +44,7 @@ interface ExpeditionsTable {
   objectives: string[];
   technology: string[];
   chronology: JSONColumnType<ExpeditionRecord['chronology']>;
-  sources: JSONColumnType<ExpeditionRecord['sources']>;
+  sources: JSONColumnType<Source[]>;
 }
 
 interface TradesTable {

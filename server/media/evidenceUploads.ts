@@ -62,7 +62,7 @@ export async function addEvidenceUpload(
 
   const storageKey = randomUUID();
   const facts = await storeUpload(files, storageKey, upload, [mediaKind]);
-  const added = { ...facts, ...place, id, storageKey, caption: '' };
+  const added = { ...facts, ...place, id, storageKey, caption: '', credit: '' };
   try {
     if ((await cases.write(owner.id, writer => attach(writer, upload, added))) === 'added') {
       return added;

@@ -9,8 +9,8 @@ type RecordMedia = Pick<ArchiveRecord, 'imageIds' | 'modelFileId' | 'images' | '
 type MediaMarks = Pick<RecordSummary, 'thumbnailId' | 'hasModel'>;
 
 export function toMediaFile(media: StoredMedia): MediaFile {
-  const { id, kind, mime, sizeBytes, width, height, caption } = media;
-  return { id, kind, mime, sizeBytes, width, height, caption, url: `/v1/media/${id}` };
+  const { id, kind, mime, sizeBytes, width, height, caption, credit } = media;
+  return { id, kind, mime, sizeBytes, width, height, caption, credit, url: `/v1/media/${id}` };
 }
 
 export async function mediaOfRecord({ media }: Backend, recordId: string): Promise<RecordMedia> {

@@ -18,7 +18,7 @@ export async function addRecordUpload(
 ): Promise<StoredMedia> {
   requireCurator(curator);
   const { records, media, files } = backend;
-  const { id = randomUUID(), recordId, caption, position } = upload;
+  const { id = randomUUID(), recordId, caption, credit, position } = upload;
   const place = { uploadedBy: curator.id, recordId, ownerId: null, caseId: null, evidenceId: null };
   if ((await records.find(recordId)) === null) {
     throw new Refusal('not_found', 'The record for this file is not in the Archive.');
@@ -30,7 +30,7 @@ export async function addRecordUpload(
 
   const storageKey = randomUUID();
   const facts = await storeUpload(files, storageKey, upload, ['image', 'model']);
-  const added = { ...facts, ...place, id, caption, storageKey };
+  const added = { ...facts, ...place, id, caption, credit, storageKey };
 
   // If this throws, the row may have been committed even so. The files are left to the sweep.
   const outcome = await media.add(added, position);

@@ -15,6 +15,7 @@ interface MediaTable {
   width: number | null;
   height: number | null;
   caption: string;
+  credit: string;
   /** Positions have gaps where an image is yet to arrive. */
   position: number;
   /** Orders images of the same position. */

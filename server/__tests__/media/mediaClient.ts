@@ -4,7 +4,7 @@ import { samplePng } from '../../../dev/samples/sampleImages';
 import type { TestApi } from '../support/describeApi';
 
 export type UploadFields = Partial<
-  Record<'id' | 'recordId' | 'caption' | 'position' | 'caseId' | 'evidenceId', string>
+  Record<'id' | 'recordId' | 'caption' | 'credit' | 'position' | 'caseId' | 'evidenceId', string>
 >;
 
 export const formType = 'multipart/form-data; boundary=edge';

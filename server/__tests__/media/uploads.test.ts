@@ -26,6 +26,7 @@ describeApi('uploads', getApi => {
       width: 64,
       height: 48,
       caption: 'Cañón',
+      credit: '',
       url: `/v1/media/${id}`,
     });
   });

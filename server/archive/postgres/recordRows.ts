@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../db/Database';
 import { changesPin, pinOf } from '../pins';
 import type { Authorship, ContentUpdate, StoredRecord } from '../RecordStore';
-import { findDetails, saveDetails, splitByTable } from './details';
+import { findDetails, saveDetails, splitByTable, toWreckRow } from './details';
 import { renewPinPages } from './pinPages';
 
 type NewWreck = WreckContent & { reference: string | null };
@@ -58,7 +58,7 @@ export async function insertWrecks(
     .execute();
   await transaction
     .insertInto('wrecks')
-    .values(rows.map(({ details }, index) => ({ recordId: ids[index], ...details })))
+    .values(wrecks.map((wreck, index) => toWreckRow(ids[index], wreck)))
     .execute();
   return { pinIds: ids.filter((id, index) => pinOf(id, wrecks[index]) !== null) };
 }

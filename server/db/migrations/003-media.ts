@@ -15,6 +15,7 @@ const media = sql`
     width integer check (width > 0),
     height integer check (height > 0),
     caption text not null,
+    credit text not null,
     position integer not null check (position >= 0),
     arrival bigint generated always as identity,
     -- Each kind of owner has its own column, so that each has a foreign key.

@@ -129,10 +129,10 @@ export function changeMedia(
         .where('id', 'in', removedMediaIds)
         .execute();
     }
-    for (const [position, { id, caption }] of images.entries()) {
+    for (const [position, { id, caption, credit }] of images.entries()) {
       await transaction
         .updateTable('media')
-        .set({ caption, position })
+        .set({ caption, credit, position })
         .where('recordId', '=', recordId)
         .where('id', '=', id)
         .execute();
