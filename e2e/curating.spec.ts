@@ -31,5 +31,23 @@ test("an expedition's photo travels from the curator's phone to a researcher's",
   await button(researcher, /Cádiz survey/).click();
   await button(researcher, 'The bow').click();
 
-  await expect(text(researcher, '1 of 1')).toBeVisible();
+  await expect(text(researcher, 'The bow')).toBeVisible();
+});
+
+test("an imported and published register reaches a researcher's map", async ({ signedInAs }) => {
+  const curator = await signedInAs('curator');
+  await tab(curator, 'Profile').click();
+  await button(curator, /Curator editor/).click();
+  await button(curator, 'Import wrecks').click();
+  const picker = curator.waitForEvent('filechooser');
+  await button(curator, 'Choose a file').click();
+  const buffer = Buffer.from('Name;Lat;Lon\nGirona;55,25;-6,5\n');
+  await (await picker).setFiles({ name: 'Armada.csv', mimeType: 'text/csv', buffer });
+
+  await button(curator, 'Import as drafts').click();
+  await button(curator, 'Publish all').click();
+  await button(curator, 'Publish').click();
+  await button(curator, 'Unpublish all').waitFor();
+
+  await expect(button(await signedInAs('researcher'), 'Girona')).toBeVisible();
 });

@@ -42,3 +42,16 @@ test('a record that was unpublished after it was viewed is no longer available',
 
   expect(await screen.findByText('Record no longer available')).toBeOnTheScreen();
 });
+
+test('a wreck shows its sources', async () => {
+  await openRecord({ sources: [{ label: 'Harbour register' }] });
+
+  expect(screen.getByText('Harbour register')).toBeOnTheScreen();
+});
+
+test('a protected site shows a rounded position, and says why', async () => {
+  await openRecord({ isProtected: true, lat: 36.0512, lon: -4.7289 });
+
+  expect(screen.getByText('36.1000° N, 4.7000° W')).toBeOnTheScreen();
+  expect(screen.getByText(/protected site, so its position is rounded/)).toBeOnTheScreen();
+});

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { sampleGlb } from '../../../dev/samples/sampleGlb';
 import { sampleJpeg } from '../../../dev/samples/sampleImages';
-import { fillIn, tap } from '../../support/actions';
+import { fillIn, openTab, tap } from '../../support/actions';
 import { FIRST_ID, openEditor, publish, startRecord } from './editor';
 
 async function editWreckWithImages(...captions: string[]) {
@@ -103,4 +103,15 @@ test('a file of the wrong type is refused by name before any upload', async () =
   await tap('Add a GLB model');
 
   expect(await screen.findByText('hull.glb: That file is not a GLB model.')).toBeOnTheScreen();
+});
+
+test("an image's credit shows on its record", async () => {
+  await editWreckWithImages('Bow');
+  await fillIn({ Credit: 'Photo: Ana Ruiz' });
+  await publish('Save');
+
+  await openTab('Archive');
+  await tap('Vasa');
+
+  expect(await screen.findByText('Photo: Ana Ruiz')).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { choose, fillIn, tap } from '../../support/actions';
+import { choose, fillIn, tap, tick } from '../../support/actions';
 import { FIRST_ID, openEditor, publish, startRecord } from './editor';
 
 function startWreck(fields: Record<string, string> = {}) {
@@ -123,4 +123,14 @@ describe('when another curator saved the record first', () => {
     await screen.findByText('Saved and published.');
     expect(await read(record.id)).toMatchObject({ history: 'Mine' });
   });
+});
+
+test('a wreck can be marked as a protected site', async () => {
+  const { read } = await openEditor({ title: 'Vasa' });
+  await tap('Vasa');
+
+  await tick('Protected site');
+  await publish('Save');
+
+  expect(await read(FIRST_ID)).toMatchObject({ isProtected: true });
 });

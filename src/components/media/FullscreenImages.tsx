@@ -51,9 +51,13 @@ export function FullscreenImages({ images, initialIndex, onClose }: Props) {
         <Text variant="bodySmall" color="onPrimary" align="center">
           {images[index].caption}
         </Text>
+        {Boolean(images[index].credit) && (
+          <Text variant="caption" color="onPrimary" align="center">
+            {images[index].credit}
+          </Text>
+        )}
         {hasSeveral && (
-  {Boolean(images[index].credit) && <Text variant="caption" color="onPrimary" align="center">{images[index].credit}</Text>}
-        <Text variant="caption" color="onPrimary" align="center">
+          <Text variant="caption" color="onPrimary" align="center">
             {t('media.place', { number: index + 1, total: images.length })}
           </Text>
         )}
