@@ -20,6 +20,7 @@ interface Upload {
   recordId: string;
   bytes: Uint8Array;
   caption?: string;
+  credit?: string;
   /** An image's place in the gallery. Without one it goes last. */
   position?: number;
 }
@@ -61,9 +62,16 @@ export class ApiClient {
     return recordListSchema.parse(await this.send('GET', `records?${query}`)).items;
   }
 
-  async upload({ recordId, bytes, caption = '', position }: Upload): Promise<MediaFile> {
+  async upload({
+    recordId,
+    bytes,
+    caption = '',
+    credit = '',
+    position,
+  }: Upload): Promise<MediaFile> {
     const place = position ?? (await this.read(recordId)).images.length;
-    return this.postFile({ id: randomUUID(), recordId, caption, position: String(place) }, bytes);
+    const fields = { id: randomUUID(), recordId, caption, credit, position: String(place) };
+    return this.postFile(fields, bytes);
   }
 
   uploadEvidence({ bytes, ...fields }: EvidenceUpload): Promise<MediaFile> {

@@ -46,7 +46,13 @@ async function uploadMissingPictures(curator: ApiClient, record: ArchiveRecord):
   for (let position = record.images.length; position < pictures.length; position++) {
     const picture = pictures[position];
     const bytes = await renderPicture(picture, `${record.title} ${position}`);
-    await curator.upload({ recordId: record.id, bytes, caption: captionOf(picture), position });
+    await curator.upload({
+      recordId: record.id,
+      bytes,
+      caption: captionOf(picture),
+      credit: 'Illustration by Lagan',
+      position,
+    });
   }
 }
 

@@ -3,11 +3,18 @@ import type { MapFeatures } from '@lagan/domain/archive/mapFeatures';
 import type { PinPageList } from '@lagan/domain/archive/pinPages';
 import type { ArchiveRecord, RecordContent } from '@lagan/domain/archive/record';
 import type { Pin } from './pins';
+import type { Site } from './protection';
 
 export type StoredRecord = RecordContent &
   Pick<ArchiveRecord, 'id' | 'version' | 'createdBy' | 'updatedAt'>;
 
-export type StoredSummary = Omit<RecordSummary, 'thumbnailId' | 'hasModel'>;
+/** Has no `position`, so a route cannot send one without going through showing.ts. */
+export interface StoredSummary extends Pick<
+  RecordSummary,
+  'id' | 'type' | 'title' | 'countryCode' | 'status' | 'yearFrom' | 'yearTo'
+> {
+  wreck: (Site & Pick<RecordSummary, 'lostYear'>) | null;
+}
 
 export type ContentUpdate = Pick<StoredRecord, 'version'> & { content: RecordContent };
 
@@ -26,6 +33,7 @@ export interface VersionedPins {
   pins: Pin[];
 }
 
+/** Gives drafts, and the exact positions of protected sites. Readers are served by showing.ts. */
 export interface RecordStore {
   find(id: string): Promise<StoredRecord | null>;
   create(content: RecordContent, authorship: Authorship): Promise<StoredRecord>;

@@ -3,6 +3,7 @@ import { UNDATED, type PinPage } from '@lagan/domain/archive/pinPages';
 import { recordPeriod, type RecordContent } from '@lagan/domain/archive/record';
 import type { WreckContent } from '@lagan/domain/archive/wreck';
 import { limits } from '@lagan/domain/limits';
+import { siteFields, withPublicPosition } from './protection';
 
 type PinColumns = Omit<PinPage, 'page' | 'version'>;
 
@@ -25,9 +26,7 @@ export const pinFields = [
   'yearFrom',
   'yearTo',
   'lostYear',
-  'lat',
-  'lon',
-  'positionAccuracy',
+  ...siteFields,
 ] as const;
 
 type PinSource = Pick<WreckContent, (typeof pinFields)[number]>;
@@ -39,18 +38,20 @@ function roundCoordinate(degrees: number): number {
 
 /** Null for a draft, and for a wreck of unknown position. */
 export function pinOfWreck(id: number, wreck: PinSource): Pin | null {
-  if (wreck.status !== 'published' || wreck.lat === null || wreck.lon === null) {
+  // Every reader downloads the same pages, so even a curator's pin has the public position.
+  const { lat, lon, positionAccuracy } = withPublicPosition(wreck);
+  if (wreck.status !== 'published' || lat === null || lon === null) {
     return null;
   }
   const period = recordPeriod(wreck);
   return {
     id,
-    lat: roundCoordinate(wreck.lat),
-    lon: roundCoordinate(wreck.lon),
+    lat: roundCoordinate(lat),
+    lon: roundCoordinate(lon),
     countryCode: wreck.countryCode,
     periodFrom: period?.from ?? UNDATED,
     periodTo: period?.to ?? UNDATED,
-    isApproximate: wreck.positionAccuracy === 'approximate',
+    isApproximate: positionAccuracy === 'approximate',
     title: wreck.title,
   };
 }

@@ -93,6 +93,7 @@ export const indoPacificWrecks: WreckFacts[] = [
     lat: 21.3649,
     lon: -157.95,
     positionAccuracy: 'exact',
+    isProtected: true,
     vesselType: 'Battleship',
     builtYear: 1915,
     lostYear: 1941,

@@ -62,6 +62,15 @@ describeApi('record types', getApi => {
     });
   });
 
+  test("an edit replaces a wreck's sources", async () => {
+    const wreck = await curator.add({ sources: [{ label: 'Hearsay', url: null }] });
+    const sources = [{ label: 'Inquiry', url: 'https://example.org/inquiry' }];
+
+    await curator.put(wreck, { sources });
+
+    expect(await researcher.read(wreck.id)).toMatchObject({ sources });
+  });
+
   test('rows keep text that looks like array syntax', async () => {
     const cargoes = ['NULL', '{"silk", wax}', 'back\\slash'];
     const { id } = await curator.add({ type: 'trade', cargoes });

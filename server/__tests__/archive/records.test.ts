@@ -18,6 +18,10 @@ describeApi('records', getApi => {
       tonnage: 4725,
       depthM: 0,
       history: 'Left Tangier.\nNever arrived.',
+      sources: [
+        { label: 'Inquiry', url: 'https://example.org/inquiry' },
+        { label: 'Port log', url: null },
+      ],
     };
     const { id } = await curator.add(fields);
 

@@ -162,7 +162,13 @@ describeApi('evidence files', getApi => {
       for (let left = limits.evidenceBytesInAccount - freeBytes; left > 0; left -= 1024 ** 3) {
         const id = randomUUID();
         const place = { ownerId, uploadedBy: ownerId, caseId, evidenceId: id, recordId: null };
-        const facts = { mime: 'application/pdf', width: null, height: null, caption: '', credit: '' };
+        const facts = {
+          mime: 'application/pdf',
+          width: null,
+          height: null,
+          caption: '',
+          credit: '',
+        };
         const sizeBytes = Math.min(left, 1024 ** 3);
         await owner.send(addEvidence({ id, mediaFileId: id }));
         await getApi().backend.cases.write(ownerId, writer =>

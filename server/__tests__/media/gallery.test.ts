@@ -47,14 +47,28 @@ describeApi('galleries', getApi => {
     const stern = await curator.addImage({ caption: 'Stern' });
     const bow = await curator.addImage();
 
-    await archive.put(record, { images: [{ id: bow.id, caption: 'Bow' }, stern] });
+    await archive.put(record, { images: [{ ...bow, caption: 'Bow' }, stern] });
 
     expect(await captions()).toEqual(['Bow', 'Stern']);
   });
 
+  test('an image keeps the credit that it was uploaded with', async () => {
+    await curator.addImage({ credit: '© Museo Naval' });
+
+    expect((await archive.read(record.id)).images).toMatchObject([{ credit: '© Museo Naval' }]);
+  });
+
+  test("a save changes an image's credit", async () => {
+    const image = await curator.addImage({ credit: 'Unknown' });
+
+    await archive.put(record, { images: [{ ...image, credit: 'Ana Ruiz' }] });
+
+    expect((await archive.read(record.id)).images).toMatchObject([{ credit: 'Ana Ruiz' }]);
+  });
+
   test('a save keeps a place for an image that is yet to arrive', async () => {
     const stern = await curator.addImage({ caption: 'Stern' });
-    const bow = { id: randomUUID(), caption: 'Bow' };
+    const bow = { id: randomUUID(), caption: 'Bow', credit: '' };
 
     await archive.put(record, { images: [bow, stern] });
     await curator.addImage({ ...bow, position: '0' });
@@ -74,7 +88,7 @@ describeApi('galleries', getApi => {
     const { id } = await curator.addImage({ caption: 'Bow' });
 
     await archive.put(await archive.add(), {
-      images: [{ id, caption: 'Mine' }],
+      images: [{ id, caption: 'Mine', credit: '' }],
       removedMediaIds: [id],
     });
 

@@ -80,6 +80,7 @@ describeApi('refused uploads', getApi => {
     ['recordId', 'first'],
     ['position', '-1'],
     ['caption', 'a'.repeat(limits.shortTextLength + 1)],
+    ['credit', 'a'.repeat(limits.shortTextLength + 1)],
   ])('a bad %s is named', async (name, value) => {
     const { body } = await curator.upload(sampleGlb(), { [name]: value });
 

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../db/Database';
+import { siteFields } from '../protection';
 import type { ListPlace, RecordFilter, StoredSummary } from '../RecordStore';
 import { toSummary } from '../toSummary';
 
@@ -12,7 +13,7 @@ export function selectSummaries(database: Database, { type, country, status }: R
     .select(({ selectFrom }) =>
       jsonObjectFrom(
         selectFrom('wrecks')
-          .select(['lostYear', 'lat', 'lon', 'positionAccuracy'])
+          .select(['lostYear', ...siteFields])
           .whereRef('recordId', '=', 'id'),
       ).as('wreck'),
     );
