@@ -15,6 +15,7 @@ import { createErrorHandler, refuseUnknownRoute } from './http/errors';
 import { healthRoutes } from './http/healthRoutes';
 import { loggerOptions, type LogStream } from './http/logging';
 import { describeRoutes, openApiRoutes } from './http/openApi';
+import { importRoutes } from './imports/routes';
 import { mediaRoutes } from './media/routes';
 
 // A phone that loses its signal in mid-upload never says so.
@@ -62,6 +63,7 @@ export function buildServer(backend: Backend, options: ServerOptions = {}): Fast
       api.register(archiveRoutes, backend);
       api.register(caseRoutes, backend);
       api.register(mediaRoutes, backend);
+      api.register(importRoutes, backend);
     },
     { prefix: '/v1' },
   );

@@ -4,6 +4,8 @@ import { buildServer } from './buildServer';
 import { systemClock } from './clock';
 import { openDatabase } from './db/openDatabase';
 import { deleteExpired } from './deleteExpired';
+import { sweepImports } from './imports/sweep';
+import { takeStepsInChildProcess } from './imports/takeStepsInChildProcess';
 import { createSmtpMailer } from './mail/smtpMailer';
 import { createDiskFileStore } from './media/diskFileStore';
 import { sweepMedia } from './media/sweep';
@@ -24,6 +26,10 @@ async function serve() {
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     clock: systemClock,
     publicUrl: settings.PUBLIC_URL,
+    takeImportStep: takeStepsInChildProcess({
+      databaseUrl: settings.DATABASE_URL,
+      mediaFolder: settings.MEDIA_DIR,
+    }),
   });
   const server = buildServer(backend, {
     logStream: process.stdout,
@@ -47,6 +53,7 @@ async function serve() {
   function cleanUp() {
     server.background.run(() => deleteExpired(backend));
     server.background.run(() => sweepMedia(backend));
+    server.background.run(() => sweepImports(backend));
   }
   cleanUp();
   setInterval(cleanUp, cleanUpEveryMs).unref();

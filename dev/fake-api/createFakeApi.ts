@@ -8,8 +8,10 @@ import { createMemoryAccountStore } from './memoryAccountStore';
 import { createMemoryCaseStore } from './memoryCaseStore';
 import { createMemoryCounterStore } from './memoryCounterStore';
 import { createMemoryFileStore } from './memoryFileStore';
+import { createMemoryImportStore } from './memoryImportStore';
 import { createMemoryMediaStore } from './memoryMediaStore';
 import { createMemoryRecordStore } from './memoryRecordStore';
+import { takeStepInProcess } from './takeStepInProcess';
 
 /** An API in this process, on any backend, whose sent mail can be read. */
 export interface LocalApi {
@@ -28,6 +30,7 @@ export async function createFakeApi(): Promise<FakeApi> {
   const surroundings = createFakeSurroundings(mails);
   const media = createMemoryMediaStore();
   const records = createMemoryRecordStore();
+  const imports = createMemoryImportStore(records);
   const backend: Backend = {
     ...surroundings,
     accounts: createMemoryAccountStore(deletedUserId => {
@@ -38,6 +41,8 @@ export async function createFakeApi(): Promise<FakeApi> {
     records,
     cases: createMemoryCaseStore(media),
     media,
+    imports,
+    takeImportStep: (job, onProgress) => takeStepInProcess(backend, job, onProgress),
     files: createMemoryFileStore(surroundings.clock),
     checkHealth: async () => true,
   };

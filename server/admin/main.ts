@@ -1,7 +1,7 @@
 import { Command } from 'commander';
 import { grantCurator, revokeCurator } from '../accounts/curators';
 import { createPostgresAccountStore } from '../accounts/postgresAccountStore';
-import { importCommand } from '../imports/importCommand';
+import { importCommand } from '../imports/command/importCommand';
 import { reportFailure } from '../reportFailure';
 import { withDatabase } from './withDatabase';
 

@@ -37,12 +37,29 @@ describe('the import command without a database', () => {
   });
 
   test('an unreadable cell is reported with its row', () => {
-    expect(runImport(['--dry-run']).stderr).toContain('Row 3: depthM "deep" is left out.');
+    expect(runImport(['--dry-run']).stderr).toContain('Row 3: depth "deep" is left out.');
+  });
+
+  test('the columns that are read are named', () => {
+    expect(runImport(['--dry-run']).stderr).toContain('title="name"');
+  });
+
+  test.each([
+    [['--country', 'Sweden'], { countryCode: 'SE' }],
+    [['--units', 'ft'], { depthM: expect.closeTo(9.75, 1) }],
+    [['--protected'], { isProtected: true }],
+  ])('the options %j give %j', (options, fields) => {
+    const [firstLine] = runImport(['--dry-run', '--json', ...options]).stdout.split('\n');
+
+    expect(JSON.parse(firstLine)).toMatchObject(fields);
   });
 
   test.each([
     [[], 'Name a curator with --as EMAIL'],
-    [['--map', 'ship=name'], 'The fields are reference, title,'],
+    [['--map', 'ship=name'], 'The fields are title, reference,'],
+    [['--units', 'cubits'], 'Allowed choices are metres, m, feet, ft.'],
+    [['--country', 'Atlantis'], "argument 'Atlantis' is invalid"],
+    [['--register-url', 'example.org'], 'Enter a link that starts with'],
     [['--map', 'title=id'], 'The field title is mapped twice.'],
   ])('the options %j are refused', (options, message) => {
     expect(runImport(options)).toMatchObject({
@@ -77,6 +94,29 @@ describePostgresApi('the import command', getApi => {
 
     const stored = getApi().database.selectFrom('wrecks').select('reference').orderBy('recordId');
     expect(await stored.execute()).toEqual([{ reference: 'W1' }, { reference: 'W2' }]);
+  });
+
+  test('--register and --register-url are credited', async () => {
+    await importAs('curator', '--register', 'Baltic', '--register-url', 'https://example.org');
+
+    expect(await curator.read('1')).toHaveProperty('sources', [
+      { label: 'Baltic', url: 'https://example.org' },
+    ]);
+  });
+
+  test('--publish also publishes the drafts of an earlier import', async () => {
+    await importAs('curator');
+    await importAs('curator', '--publish');
+
+    expect(await curator.listTitles()).toEqual(['Mars', 'Vasa']);
+  });
+
+  test('the import is listed for the app', async () => {
+    await importAs('curator');
+
+    expect((await curator.get('imports')).body.items).toMatchObject([
+      { fileName: 'wrecks.csv', stage: 'draft' },
+    ]);
   });
 
   test('a researcher cannot import', async () => {

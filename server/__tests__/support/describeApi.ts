@@ -8,6 +8,7 @@ import { createFakeSurroundings, type FakeClock } from '../../../dev/fake-api/fa
 import { buildServer } from '../../buildServer';
 import type { Database } from '../../db/Database';
 import { openDatabase } from '../../db/openDatabase';
+import { takeStepsInChildProcess } from '../../imports/takeStepsInChildProcess';
 import type { Mail } from '../../mail/Mailer';
 import { createDiskFileStore } from '../../media/diskFileStore';
 import { createPostgresBackend } from '../../postgresBackend';
@@ -46,7 +47,11 @@ export function describePostgresApi(name: string, suite: (getApi: () => Postgres
       const { passwords, ...surroundings } = createFakeSurroundings(mails);
       const mediaFolder = await mkdtemp(join(tmpdir(), 'lagan-media-'));
       const files = createDiskFileStore(mediaFolder);
-      const backend = { ...createPostgresBackend(database, { ...surroundings, files }), passwords };
+      const takeImportStep = takeStepsInChildProcess({ databaseUrl: throwaway.url, mediaFolder });
+      const backend = {
+        ...createPostgresBackend(database, { ...surroundings, files, takeImportStep }),
+        passwords,
+      };
       const server = buildServer(backend);
       const { clock } = surroundings;
       api = { server, backend, mails, clock, database, databaseUrl: throwaway.url, mediaFolder };
