@@ -1,6 +1,5 @@
 import type { RecordType } from '@lagan/domain/archive/commonFields';
 import type { RecordContent } from '@lagan/domain/archive/record';
-import type { WreckContent } from '@lagan/domain/archive/wreck';
 import type { Database } from '../../db/Database';
 import { findLinks, replaceLinks } from './links';
 
@@ -18,14 +17,10 @@ export function splitByTable<Content extends RecordContent>(content: Content) {
 }
 
 // The driver would send an array as a PostgreSQL array, so JSON columns are given text.
-export function toWreckRow(recordId: number, wreck: WreckContent) {
-  return { recordId, ...splitByTable(wreck).details, sources: JSON.stringify(wreck.sources) };
-}
-
 function toDetailRow(recordId: number, content: RecordContent) {
   switch (content.type) {
     case 'wreck':
-      return toWreckRow(recordId, content);
+      return { recordId, ...splitByTable(content).details, sources: JSON.stringify(content.sources) };
     case 'expedition':
       return {
         recordId,

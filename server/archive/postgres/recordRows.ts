@@ -1,13 +1,9 @@
 import { recordContentSchema, type RecordContent } from '@lagan/domain/archive/record';
-import type { WreckContent } from '@lagan/domain/archive/wreck';
-import { sql } from 'kysely';
 import type { Database } from '../../db/Database';
 import { changesPin, pinOf } from '../pins';
 import type { Authorship, ContentUpdate, StoredRecord } from '../RecordStore';
-import { findDetails, saveDetails, splitByTable, toWreckRow } from './details';
+import { findDetails, saveDetails, splitByTable } from './details';
 import { renewPinPages } from './pinPages';
-
-type NewWreck = WreckContent & { reference: string | null };
 
 async function readRecord(transaction: Database, id: number): Promise<StoredRecord | null> {
   const row = await transaction
@@ -34,33 +30,6 @@ export function findRecord(database: Database, id: number): Promise<StoredRecord
     .transaction()
     .setIsolationLevel('repeatable read')
     .execute(snapshot => readRecord(snapshot, id));
-}
-
-// RETURNING promises no order, so a batch takes its ids first to pair its rows in both tables.
-async function takeIds(transaction: Database, count: number): Promise<number[]> {
-  const { rows } = await sql<{ id: number }>`
-    select nextval('records_id_seq')::integer as id from generate_series(1, ${count})
-  `.execute(transaction);
-  return rows.map(row => row.id);
-}
-
-/** The caller ends its transaction by renewing the pages of `pinIds`. */
-export async function insertWrecks(
-  transaction: Database,
-  wrecks: NewWreck[],
-  authorship: Authorship,
-): Promise<{ pinIds: number[] }> {
-  const ids = await takeIds(transaction, wrecks.length);
-  const rows = wrecks.map(splitByTable);
-  await transaction
-    .insertInto('records')
-    .values(rows.map(({ common }, index) => ({ id: ids[index], ...common, ...authorship })))
-    .execute();
-  await transaction
-    .insertInto('wrecks')
-    .values(wrecks.map((wreck, index) => toWreckRow(ids[index], wreck)))
-    .execute();
-  return { pinIds: ids.filter((id, index) => pinOf(id, wrecks[index]) !== null) };
 }
 
 export function createRecord(
