@@ -20,7 +20,11 @@ export function splitByTable<Content extends RecordContent>(content: Content) {
 function toDetailRow(recordId: number, content: RecordContent) {
   switch (content.type) {
     case 'wreck':
-      return { recordId, ...splitByTable(content).details, sources: JSON.stringify(content.sources) };
+      return {
+        recordId,
+        ...splitByTable(content).details,
+        sources: JSON.stringify(content.sources),
+      };
     case 'expedition':
       return {
         recordId,
