@@ -1,6 +1,11 @@
 import type { Availability, RecordList, RecordQuery } from '@lagan/domain/archive/listing';
-import type { ArchiveRecord, RecordContent, RecordUpdate } from '@lagan/domain/archive/record';
+import {
+  recordUpdateSchema,
+  type ArchiveRecord,
+  type RecordContent,
+} from '@lagan/domain/archive/record';
 import { limits } from '@lagan/domain/limits';
+import { z } from 'zod';
 import type { Backend } from '../Backend';
 import { Refusal } from '../http/Refusal';
 import { applyMediaChanges } from '../media/recordMedia';
@@ -68,10 +73,23 @@ export async function addRecord(
   return showRecord(backend, await backend.records.create(content, authorship), curator);
 }
 
+// `isProtected` defaults to false, and leaving it out must not reveal a war grave.
+export const recordEditSchema = recordUpdateSchema.and(
+  z
+    .object({ isProtected: z.boolean().optional() })
+    .transform(({ isProtected }) => ({ keepsProtection: isProtected === undefined })),
+);
+
 export async function editRecord(
   backend: Backend,
   id: string,
-  { version, images, removedMediaIds, ...content }: RecordUpdate,
+  {
+    version,
+    images,
+    removedMediaIds,
+    keepsProtection,
+    ...content
+  }: z.infer<typeof recordEditSchema>,
   curator: Reader,
 ): Promise<ArchiveRecord> {
   const before = await findReadable(backend, id, curator);
@@ -80,6 +98,9 @@ export async function editRecord(
     throw new Refusal('invalid', message, { type: message });
   }
   await refuseWrongLinks(backend.records, content);
+  if (keepsProtection && content.type === 'wreck' && before.type === 'wreck') {
+    content.isProtected = before.isProtected;
+  }
 
   const saved = await backend.records.update(id, { version, content }, backend.clock.now());
   if (saved === null) {

@@ -7,17 +7,20 @@ import {
 } from '@lagan/domain/archive/listing';
 import { mapFeaturesSchema } from '@lagan/domain/archive/mapFeatures';
 import { pinPageListSchema, pinPageSchema } from '@lagan/domain/archive/pinPages';
-import {
-  archiveRecordSchema,
-  recordContentSchema,
-  recordUpdateSchema,
-} from '@lagan/domain/archive/record';
+import { archiveRecordSchema, recordContentSchema } from '@lagan/domain/archive/record';
 import { countriesByName, countryListSchema } from '@lagan/domain/countries';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { Backend } from '../Backend';
 import { toColumns } from './pins';
-import { addRecord, checkAvailability, editRecord, listRecords, readRecord } from './records';
+import {
+  addRecord,
+  checkAvailability,
+  editRecord,
+  recordEditSchema,
+  listRecords,
+  readRecord,
+} from './records';
 import type { VersionedPins } from './RecordStore';
 
 const countries = countriesByName();
@@ -90,7 +93,7 @@ export const archiveRoutes: FastifyPluginAsyncZod<Backend> = async (server, back
       schema: {
         summary: 'Replace a record, unless it has changed since you read it',
         params: recordParams,
-        body: recordUpdateSchema,
+        body: recordEditSchema,
         response: { 200: archiveRecordSchema },
       },
     },

@@ -103,6 +103,12 @@ describeApi('protected sites', getApi => {
     expect(after).toMatchObject(roundedPin);
   });
 
+  test('a save that does not mention protection keeps it', async () => {
+    const { body } = await curator.put(grave, { isProtected: undefined });
+
+    expect(body.isProtected).toBe(true);
+  });
+
   test('unmarking a published wreck renews its map page with the exact pin', async () => {
     const before = await mapPage();
 
