@@ -15,7 +15,7 @@ export function withPlainMinus(text: string): string {
   return text.replace(/[−–—]/g, '-');
 }
 
-/** Reads `12.5`, `12,5`, `1 250`, `1,250.5` and `1.250,5`. */
+/** Reads `12.5`, `12,5`, `1 250`, `1,250.5`, `1.250,5` and `1.25E+03`. */
 export function readNumber(typed: string): Reading<number> {
   const text = withPlainMinus(typed.trim()).replace(/(\d)[\s'’](?=\d{3}(\D|$))/g, '$1');
 
@@ -24,7 +24,7 @@ export function readNumber(typed: string): Reading<number> {
       `The comma could mean two things. Write ${text.replace(',', '')} or ${text.replace(',', '.')}.`,
     );
   }
-  if (/^[+-]?(\d+[.,]?\d*|[.,]\d+)$/.test(text)) {
+  if (/^[+-]?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d\d?)?$/i.test(text)) {
     return readAs(Number(text.replace(',', '.')));
   }
   if (/^[+-]?\d{1,3}(,\d{3})+(\.\d+)?$/.test(text)) {

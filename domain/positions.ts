@@ -53,7 +53,7 @@ export function formatPosition({ lat, lon }: Position): string {
 
 /** Degrees from `36.05`, `36 03` or `36° 3' 0"`. Only the last part may have a fraction. */
 function readDegrees(text: string): number | null {
-  const parts = text.split(/[\s°º˚'’′"”″:-]+/).filter(part => part !== '');
+  const parts = text.split(/[\s°º˚'‘’´′"“”″:-]+/).filter(part => part !== '');
   const isWellFormed = parts.every((part, index) =>
     index === parts.length - 1 ? /^\d*[.,]?\d+$/.test(part) : /^\d+$/.test(part),
   );
@@ -64,10 +64,21 @@ function readDegrees(text: string): number | null {
   return minutes < 60 && seconds < 60 ? degrees + minutes / 60 + seconds / 3600 : null;
 }
 
+/** Rewrites `4 deg 45 min West` as `4 45 W`, and `5e-04` as `0.0005`. */
+function withPlainNotation(typed: string): string {
+  const text = withPlainMinus(typed.trim().toUpperCase());
+  if (/^[+-]?\d([.,]\d+)?E[+-]\d\d?$/.test(text)) {
+    return Number(text.replace(',', '.')).toFixed(12);
+  }
+  return text
+    .replace(/NORTH|SOUTH|EAST|WEST/, hemisphere => hemisphere[0])
+    .replace(/DEG(REES)?|MIN(UTES)?|SEC(ONDS)?/g, ' ');
+}
+
 /** Reads `-4.75`, `4,75 W`, `W 4° 45'` and `04-45-00 W`. */
 export function readCoordinate(typed: string, axis: Axis): Reading<number> {
   const { name, limit, positive, negative, example } = axes[axis];
-  const text = withPlainMinus(typed.trim().toUpperCase());
+  const text = withPlainNotation(typed);
 
   const match = /^([NSEW]?)\s*([+-]?)([^A-Z+-][^A-Z]*)([NSEW]?)$/.exec(text);
   const degrees = match && readDegrees(match[3]);
@@ -91,7 +102,7 @@ export function readCoordinate(typed: string, axis: Axis): Reading<number> {
 
 // From the surest to the least sure, as commas and spaces also occur inside a coordinate.
 const pairSeparators = [
-  /[;\t]/,
+  /[;\t/]/,
   /(?<=\d\W*[NS])[,\s]+/i,
   /[,\s]+(?=[EW]\s*\d)/i,
   /,\s+/,
@@ -99,11 +110,15 @@ const pairSeparators = [
   /,(?=-|\d+\.)/,
 ];
 
+/** The two coordinates as they were typed, if the text has two. */
+export function splitPosition(typed: string): string[] | undefined {
+  const text = typed.trim().replace(/^[([](.*)[)\]]$/, '$1');
+  return pairSeparators.map(separator => text.split(separator)).find(parts => parts.length === 2);
+}
+
 /** Reads a latitude and then a longitude: `36.5, -6.3`, `36,5; -6,3` or `36° 30' N 6° 18' W`. */
 export function readPosition(typed: string): Reading<Position> {
-  const pair = pairSeparators
-    .map(separator => typed.trim().split(separator))
-    .find(parts => parts.length === 2);
+  const pair = splitPosition(typed);
   if (!pair) {
     return unreadable('Enter a latitude and a longitude, such as 36.05, -4.75.');
   }

@@ -7,6 +7,7 @@ test.each([
   ['1 250', 1250],
   ['1,250.5', 1250.5],
   ['1.250,5', 1250.5],
+  ['1.25E+03', 1250],
 ])('"%s" reads as %d', (typed, value) => {
   expect(readNumber(typed)).toEqual({ ok: true, value });
 });

@@ -10,6 +10,8 @@ test.each([
   ['38-05-06 N', 38.085],
   ['38°05′06″N', 38.085],
   ['-0 30 00', -0.5],
+  ['36 deg 3 min South', -36.05],
+  ['-5e-04', -0.0005],
 ])('the latitude "%s" reads as %d', (typed, degrees) => {
   expect(readCoordinate(typed, 'lat')).toEqual({ ok: true, value: expect.closeTo(degrees, 9) });
 });
@@ -45,6 +47,8 @@ test.each([
   '36.5, -6.3',
   '36.5,-6.3',
   '36.5 -6.3',
+  '(36.5, -6.3)',
+  '36.5 / -6.3',
   '36,5; -6,3',
   '36,5 -6,3',
   '36.5\t-6.3',

@@ -1,49 +1,77 @@
-import { isUtf8 } from 'node:buffer';
 import Papa from 'papaparse';
 import { Refusal } from '../../http/Refusal';
+import { addRow, countUsualHeaders, findWreckRows, TOP_ROWS } from './layout';
+import { filledCells, type Row, type Sheet } from './table';
 
-interface Row {
-  /** As a spreadsheet shows it: the headers are row 1. */
-  number: number;
-  cells: string[];
+const separators = [',', ';', '\t', '|'];
+// Excel obeys this line and does not show it, so it is not counted as a row.
+const separatorLine = /^"?sep=(.)"?[,;\t]*\n/i;
+const SAMPLE_LENGTH = 200_000;
+
+/** The headers decide where they can, as titles and decimal commas mislead a count of cells. */
+function findSeparator(text: string): string {
+  const parseTop = (delimiter?: string) =>
+    Papa.parse<string[]>(text.slice(0, SAMPLE_LENGTH), {
+      delimiter,
+      delimitersToGuess: separators,
+      preview: TOP_ROWS,
+      skipEmptyLines: true,
+    });
+  const splitsHeaders = (separator: string) =>
+    parseTop(separator).data.some(cells => countUsualHeaders(cells) > 1);
+  return separators.find(splitsHeaders) ?? parseTop().meta.delimiter;
 }
 
-export interface Table {
-  headers: string[];
-  rows: Row[];
-}
-
-function hasText(cells: string[]): boolean {
-  return cells.some(cell => cell !== '');
-}
-
-export function readCsv(bytes: Buffer): Table {
-  if (!isUtf8(bytes)) {
-    throw new Refusal('invalid', 'The file is not UTF-8 text. Save it as "CSV UTF-8".');
-  }
-  const { data, errors } = Papa.parse<string[]>(bytes.toString(), {
-    delimiter: ',',
-    transform: cell => cell.trim(),
+function parseRows(text: string, separator: string): Row[] {
+  const rows: Row[] = [];
+  let number = 0;
+  Papa.parse<string[]>(text, {
+    delimiter: separator,
+    newline: '\n',
+    // Fast mode splits the whole text before the first row can be counted.
+    fastMode: false,
+    step({ data, errors }) {
+      number += 1;
+      if (errors.length > 0) {
+        throw new Refusal('invalid', `Row ${number} is not valid CSV: ${errors[0].message}.`);
+      }
+      addRow(rows, { number, cells: data.map(cell => cell.trim().replaceAll('\r', '')) });
+    },
   });
-  if (errors.length > 0) {
-    const [{ row = 0, message }] = errors;
-    throw new Refusal('invalid', `Row ${row + 1} is not valid CSV: ${message}.`);
-  }
+  return rows;
+}
 
-  const [headerRow, ...rows] = data
-    .map((cells, index) => ({ number: index + 1, cells }))
-    .filter(row => hasText(row.cells));
-  if (rows.length === 0) {
-    throw new Refusal('invalid', 'The file needs a row of headers and at least one wreck.');
-  }
-
-  const headers = headerRow.cells;
-  const overlongRow = rows.find(row => hasText(row.cells.slice(headers.length)));
-  if (overlongRow !== undefined) {
+function refuseOverlongRow(rows: Row[], headers: string[]): void {
+  const overlong = rows.find(row => filledCells(row.cells.slice(headers.length)).length > 0);
+  if (overlong) {
     throw new Refusal(
       'invalid',
-      `Row ${overlongRow.number} has more cells than there are headers. Separate cells with commas, and put quotes around any that holds one.`,
+      `Row ${overlong.number} has more cells than there are headers. Give each column a header, and put quotes around any cell that holds the separator.`,
     );
   }
-  return { headers, rows };
+}
+
+function warnOfRaggedRows(rows: Row[], headers: string[]): string[] {
+  const ragged = rows.filter(row => row.cells.length !== headers.length);
+  if (ragged.length === 0) {
+    return [];
+  }
+  return [
+    `Not every row has as many cells as there are headers, starting with row ${ragged[0].number}. Check that the cells are in the right columns.`,
+  ];
+}
+
+export function readCsv(savedText: string): Sheet {
+  // A file that was joined from several can mix line endings, so each is made to end in \n.
+  const text = savedText.replace(/\r(?!\r?\n)/g, '\n');
+  const separator = separatorLine.exec(text)?.[1] ?? findSeparator(text);
+  const allRows = parseRows(text.replace(separatorLine, ''), separator);
+  const { headers, rows, warnings } = findWreckRows(allRows);
+  refuseOverlongRow(rows, headers);
+  return {
+    headers,
+    rows,
+    warnings: [...warnings, ...warnOfRaggedRows(rows, headers)],
+    impliesDecimalPoint: separator === ',',
+  };
 }

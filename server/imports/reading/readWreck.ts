@@ -1,88 +1,121 @@
-import type { RecordStatus } from '@lagan/domain/archive/commonFields';
-import { wreckSchema } from '@lagan/domain/archive/wreck';
+import { wreckSchema, type WreckContent } from '@lagan/domain/archive/wreck';
 import { UNKNOWN_COUNTRY } from '@lagan/domain/countries';
+import { importFieldSchema, type ImportField } from '@lagan/domain/imports';
 import { limits } from '@lagan/domain/limits';
-import { textSchema } from '@lagan/domain/text';
-import type { z } from 'zod';
-import { cellReaders, type ImportField } from './cellReaders';
+import { requiredTextSchema } from '@lagan/domain/text';
+import type { CellReader, CellValue, ReadingOptions } from './cellReaders';
+import type { Row } from './table';
 
-const importedWreckSchema = wreckSchema.safeExtend({
-  reference: textSchema(limits.shortTextLength).nullable().default(null),
+type HeldField = Exclude<ImportField, 'reference' | 'position'>;
+
+export interface ImportedWreck {
+  row: number;
+  reference: string | null;
+  content: WreckContent;
+  /** The fields that the row gave a readable value for. The others hold defaults. */
+  heldFields: HeldField[];
+}
+
+export interface MappedColumn {
+  field: ImportField;
+  index: number;
+  header: string;
+  read: CellReader;
+}
+
+/** What one row gave for each field: a value, or the reason why it is left out. */
+interface RowReading {
+  values: Map<ImportField, CellValue>;
+  problems: Map<ImportField, string>;
+}
+
+const rowSchema = wreckSchema.safeExtend({
+  reference: requiredTextSchema(limits.shortTextLength, 'Enter a reference.')
+    .nullable()
+    .default(null),
 });
 
-export type ImportedWreck = z.infer<typeof importedWreckSchema>;
-
-type Values = Map<ImportField, string | number>;
-type ReportProblem = (field: ImportField, message: string) => void;
-
-function readCells(cells: Map<ImportField, string>, report: ReportProblem): Values {
-  const values: Values = new Map();
-  for (const [field, cell] of cells) {
-    const reading = cellReaders[field](cell);
-    if (reading.ok) {
+function readCells(row: Row, columns: MappedColumn[]): RowReading {
+  const { values, problems }: RowReading = { values: new Map(), problems: new Map() };
+  for (const { field, index, read } of columns) {
+    const reading = read(row.cells[index] ?? '');
+    if (reading?.ok) {
       values.set(field, reading.value);
-    } else {
-      report(field, reading.problem);
+    } else if (reading) {
+      problems.set(field, reading.problem);
     }
   }
-  return values;
+  return { values, problems };
 }
 
-function dropUnusablePosition(values: Values, report: ReportProblem): void {
-  const isWhole = values.has('lat') && values.has('lon');
-  if (isWhole && values.get('positionAccuracy') !== 'unknown') {
-    return;
+function leaveOut({ values, problems }: RowReading, fields: ImportField[], message: string): void {
+  for (const field of fields.filter(candidate => values.has(candidate))) {
+    values.delete(field);
+    problems.set(field, message);
   }
-  const message = isWhole
-    ? 'The row says that the position is unknown.'
-    : 'A position needs both a latitude and a longitude.';
-  for (const axis of ['lat', 'lon'] as const) {
-    if (values.has(axis)) {
-      values.delete(axis);
-      report(axis, message);
-    }
-  }
-  values.set('positionAccuracy', 'unknown');
 }
 
-function withDefaults(values: Values, status: RecordStatus) {
+/** Leaves both `lat` and `lon`, or neither. A whole position comes before separate columns. */
+function settlePosition(reading: RowReading): void {
+  const { values, problems } = reading;
+  if (values.get('positionAccuracy') === 'unknown') {
+    leaveOut(reading, ['position', 'lat', 'lon'], 'The row says that the position is unknown.');
+  }
+  const position = values.get('position');
+  if (typeof position === 'object') {
+    values.set('lat', position.lat).set('lon', position.lon);
+    problems.delete('lat');
+    problems.delete('lon');
+  }
+  if (values.has('lat') !== values.has('lon')) {
+    leaveOut(reading, ['lat', 'lon'], 'A position needs both a latitude and a longitude.');
+  }
+  // Registers write 0, 0 where they have no position.
+  if (!values.has('lat') || (values.get('lat') === 0 && values.get('lon') === 0)) {
+    values.delete('lat');
+    values.delete('lon');
+    values.delete('positionAccuracy');
+  }
+}
+
+function withDefaults({ values, problems }: RowReading, options: ReadingOptions) {
   return {
     type: 'wreck',
-    status,
+    status: 'draft',
     title: 'Unidentified wreck',
-    countryCode: UNKNOWN_COUNTRY,
-    positionAccuracy: 'approximate',
+    // A row that names a country in a way we cannot read may well not mean the file's.
+    countryCode: problems.has('countryCode') ? UNKNOWN_COUNTRY : options.countryCode,
+    positionAccuracy: values.has('lat') ? 'approximate' : 'unknown',
+    sources: [{ label: options.register, url: options.registerUrl }],
     ...Object.fromEntries(values),
+    isProtected: options.protectsAll || problems.has('isProtected') || values.get('isProtected'),
   };
 }
 
 // One value goes at a time, as a wrong year also makes the year it is compared with look wrong.
-function parseDroppingInvalid(
-  values: Values,
-  status: RecordStatus,
-  report: ReportProblem,
-): ImportedWreck {
-  const parsed = importedWreckSchema.safeParse(withDefaults(values, status));
-  if (parsed.success) {
-    return parsed.data;
+function parseLeavingOutInvalid(reading: RowReading, options: ReadingOptions) {
+  for (;;) {
+    const parsed = rowSchema.safeParse(withDefaults(reading, options));
+    if (parsed.success) {
+      return parsed.data;
+    }
+    const [{ path, message }] = parsed.error.issues;
+    const invalidField = [...reading.values.keys()].find(field => field === path[0]);
+    if (invalidField === undefined) {
+      throw parsed.error;
+    }
+    leaveOut(reading, [invalidField], message);
   }
-  const [{ path, message }] = parsed.error.issues;
-  const invalidField = [...values.keys()].find(field => field === path[0]);
-  if (invalidField === undefined) {
-    throw parsed.error;
-  }
-  values.delete(invalidField);
-  report(invalidField, message);
-  return parseDroppingInvalid(values, status, report);
 }
 
-/** Always gives a wreck: a cell that the editor would refuse is reported and left out. */
-export function readWreck(
-  cells: Map<ImportField, string>,
-  status: RecordStatus,
-  report: ReportProblem,
-): ImportedWreck {
-  const values = readCells(cells, report);
-  dropUnusablePosition(values, report);
-  return parseDroppingInvalid(values, status, report);
+/** Always gives a wreck: a cell that the editor would refuse is left out, with its reason. */
+export function readWreck(row: Row, columns: MappedColumn[], options: ReadingOptions) {
+  const reading = readCells(row, columns);
+  settlePosition(reading);
+  const { reference, ...content } = parseLeavingOutInvalid(reading, options);
+  const heldFields = importFieldSchema.options
+    .filter(field => reading.values.has(field))
+    .filter(field => field !== 'reference' && field !== 'position');
+  const wreck: ImportedWreck = { row: row.number, reference, content, heldFields };
+  return { wreck, problems: reading.problems };
 }
