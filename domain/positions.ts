@@ -54,10 +54,12 @@ export function formatPosition({ lat, lon }: Position): string {
 /** Degrees from `36.05`, `36 03` or `36° 3' 0"`. Only the last part may have a fraction. */
 function readDegrees(text: string): number | null {
   const parts = text.split(/[\s°º˚'‘’´′"“”″:-]+/).filter(part => part !== '');
+  // A hyphen parts two numbers. Anywhere else, it may be a misplaced minus sign.
+  const hasStrayHyphen = /-\D*$|^\D*-|\s-\d/.test(text);
   const isWellFormed = parts.every((part, index) =>
     index === parts.length - 1 ? /^\d*[.,]?\d+$/.test(part) : /^\d+$/.test(part),
   );
-  if (parts.length === 0 || parts.length > 3 || !isWellFormed) {
+  if (parts.length === 0 || parts.length > 3 || hasStrayHyphen || !isWellFormed) {
     return null;
   }
   const [degrees, minutes = 0, seconds = 0] = parts.map(part => Number(part.replace(',', '.')));

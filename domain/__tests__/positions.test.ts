@@ -19,6 +19,9 @@ test.each([
 test.each([
   ['36.5, -6.3', /Enter a latitude/],
   ['36 75', /Enter a latitude/],
+  ['8.75-', /Enter a latitude/],
+  ["'-8.75", /Enter a latitude/],
+  ['36 -6.3', /Enter a latitude/],
   ['north', /Enter a latitude/],
   ['36.05 W', /takes N or S/],
   ['-36.05 N', /disagree/],

@@ -1,17 +1,17 @@
 import type { PositionAccuracy } from '@lagan/domain/archive/wreck';
 import { foldText } from '@lagan/domain/folding';
 import type { ImportField, ImportMapping, ImportOptions } from '@lagan/domain/imports';
-import { readCoordinate, type Position } from '@lagan/domain/positions';
+import type { Position } from '@lagan/domain/positions';
 import { readAs, unreadable, type Reading } from '@lagan/domain/reading';
 import { excerptOf } from '@lagan/domain/text';
-import { readYear } from '@lagan/domain/years';
 import { hasValue, isEmpty } from './blanks';
 import { readCountry } from './countryCells';
 import { wordsOf } from './headers';
 import { decimalMarksIn, readMetres, readTonnage, type DecimalMark } from './numberCells';
-import { readPositionCell } from './positionCells';
+import { coordinateReader, positionReader } from './positionCells';
 import { cellsOfColumn, type Table } from './table';
 import { metresIn, metresPerUnit } from './units';
+import { yearReader } from './yearCells';
 
 export type ReadingOptions = ImportOptions & { mapping: ImportMapping };
 export type CellValue = string | number | boolean | Position;
@@ -27,12 +27,6 @@ function readText(cell: string): Reading<string> | null {
 
 function readTitle(cell: string): Reading<string> | null {
   return noName.test(cell) ? null : readText(cell.replace(/\s+/g, ' '));
-}
-
-function readFullYear(cell: string): Reading<number> {
-  return /^\d\d?$/.test(cell)
-    ? unreadable('The century is missing. Write the year in full, such as 1915 or AD 79.')
-    : readYear(cell);
 }
 
 function readAccuracy(cell: string): Reading<PositionAccuracy> | null {
@@ -97,6 +91,7 @@ export function createCellReader(
   index: number,
   { mapping, units }: ReadingOptions,
 ): CellReader {
+  const { header } = table.columns[index];
   switch (field) {
     case 'title':
       return readTitle;
@@ -108,9 +103,9 @@ export function createCellReader(
       return readText;
     case 'lat':
     case 'lon':
-      return shortValueReader(cell => readCoordinate(cell, field));
+      return shortValueReader(coordinateReader(field, header));
     case 'position':
-      return shortValueReader(readPositionCell);
+      return shortValueReader(positionReader(header));
     case 'positionAccuracy':
       return readAccuracy;
     case 'isProtected':
@@ -121,7 +116,7 @@ export function createCellReader(
     case 'builtYear':
     case 'yearFrom':
     case 'yearTo':
-      return shortValueReader(readFullYear);
+      return shortValueReader(yearReader(header));
     case 'tonnage': {
       const marks = findDecimalMarks(table, index, mapping);
       return shortValueReader(cell => readTonnage(cell, marks));
@@ -129,7 +124,7 @@ export function createCellReader(
     case 'depthM':
     case 'lengthM': {
       const marks = findDecimalMarks(table, index, mapping);
-      const headerUnit = wordsOf(table.columns[index].header).map(metresPerUnit).find(Boolean);
+      const headerUnit = wordsOf(header).map(metresPerUnit).find(Boolean);
       return shortValueReader(cell => readMetres(cell, marks, headerUnit ?? metresIn[units]));
     }
   }

@@ -2,7 +2,7 @@ import { importFieldSchema, type ImportMapping } from '@lagan/domain/imports';
 import { readCoordinate } from '@lagan/domain/positions';
 import { excerptOf } from '@lagan/domain/text';
 import { readYear } from '@lagan/domain/years';
-import { couldMeanFlag, rankAmong } from './headers';
+import { couldMeanFlag, isCoordinatePart, rankAmong } from './headers';
 import { splitPositionCell } from './positionCells';
 import type { Row, Table } from './table';
 import { usualHeaders } from './usualHeaders';
@@ -57,6 +57,15 @@ function warnOfSwappedPosition({ columns, rows }: Table, { position }: ImportMap
     : [];
 }
 
+function warnOfSplitCoordinates({ columns }: Table): string[] {
+  const part = columns.find(({ header }) => isCoordinatePart(header));
+  return part
+    ? [
+        `"${part.header}" looks like part of a coordinate. Put each whole coordinate in one column, such as 38-05-08 N.`,
+      ]
+    : [];
+}
+
 function warnOfFlag({ columns }: Table, { countryCode }: ImportMapping): string[] {
   return countryCode !== undefined && couldMeanFlag(columns[countryCode].header)
     ? [
@@ -91,6 +100,7 @@ export function warnOfColumns(table: Table, mapping: ImportMapping): string[] {
     ...warnOfSwappedColumns(table, areYearsInOrder, mapping.builtYear, mapping.lostYear),
     ...warnOfSwappedColumns(table, areYearsInOrder, mapping.yearFrom, mapping.yearTo),
     ...warnOfSwappedPosition(table, mapping),
+    ...warnOfSplitCoordinates(table),
     ...warnOfFlag(table, mapping),
     ...warnOfRivalColumns(table, mapping),
   ];

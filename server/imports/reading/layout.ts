@@ -3,11 +3,13 @@ import { readNumber } from '@lagan/domain/numbers';
 import { excerptOf } from '@lagan/domain/text';
 import { isUsualHeader } from './headers';
 import { checkColumnCount, checkRowCount, filledCells, type Row, type Sheet } from './table';
+import { metresPerUnit } from './units';
 
 /** How many filled rows the headers are looked for in. */
 export const TOP_ROWS = 50;
 const FOOTER_ROWS = 10;
 
+const otherUnit = /^([([][^\s\d]{1,10}[)\]]|°[NSEW]?|-|deg|degrees|t|tons|tonnes|grt|yyyy)$/i;
 const totalLabel = /^((grand |sub-?)?totals?|sum)\s*:?$/i;
 const noteWording =
   /^[#*©]|: |^(total|sources?|notes?|exported|generated|printed|page|end of) |^\(?\d+ (rows|records|wrecks)/i;
@@ -16,11 +18,10 @@ export function countUsualHeaders(cells: string[]): number {
   return new Set(filledCells(cells).filter(isUsualHeader)).size;
 }
 
-/** Skips an empty row, and refuses as soon as the file is sure to be past a limit. */
+/** Skips a row that is empty or only a rule, and refuses once the file is surely past a limit. */
 export function addRow(rows: Row[], { number, cells }: Row): void {
-  const width = cells.findLastIndex(cell => cell !== '') + 1;
-  if (width > 0) {
-    checkColumnCount(width);
+  if (cells.some(cell => /[\p{L}\p{N}]/u.test(cell))) {
+    checkColumnCount(cells.findLastIndex(cell => cell !== '') + 1);
     checkRowCount(rows.length - TOP_ROWS - FOOTER_ROWS);
     rows.push({ number, cells: cells.slice(0, limits.importColumns) });
   }
@@ -39,6 +40,24 @@ function findHeaderIndex(rows: Row[]): number {
     Math.floor(top.length / 2)
   ];
   return widths.findIndex(width => width > medianWidth / 2);
+}
+
+function isUnitsRow(row: Row): boolean {
+  return filledCells(row.cells).every(
+    cell => otherUnit.test(cell) || metresPerUnit(cell.toLowerCase()) !== undefined,
+  );
+}
+
+/** A row of units right under the headers is part of them. */
+function joinUnitsRow(headers: string[], rows: Row[]): Pick<Sheet, 'headers' | 'rows'> {
+  if (rows.length === 0 || !isUnitsRow(rows[0])) {
+    return { headers, rows };
+  }
+  const units = rows[0].cells;
+  return {
+    headers: headers.map((header, index) => `${header} ${units[index] ?? ''}`.trim()),
+    rows: rows.slice(1),
+  };
 }
 
 function isLoneCell(row: Row): boolean {
@@ -88,5 +107,5 @@ export function findWreckRows(allRows: Row[]): Omit<Sheet, 'impliesDecimalPoint'
       `Row ${headerNumber} is read as the headers, but looks like a wreck. Add headers above it.`,
     );
   }
-  return { headers, rows: rows.slice(0, rows.length - footer.length), warnings };
+  return { ...joinUnitsRow(headers, rows.slice(0, rows.length - footer.length)), warnings };
 }

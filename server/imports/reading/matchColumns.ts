@@ -1,6 +1,6 @@
 import { importFieldSchema, type ImportField, type ImportMapping } from '@lagan/domain/imports';
 import { hasValue } from './blanks';
-import { couldMeanFlag, rankAmong } from './headers';
+import { couldMeanFlag, isCoordinatePart, rankAmong } from './headers';
 import { looksLikePosition } from './positionCells';
 import { cellsOfColumn, type Table } from './table';
 import { placeHeaders, usualHeaders } from './usualHeaders';
@@ -25,6 +25,9 @@ function suitsField(table: Table, index: number, field: ImportField): boolean {
   const values = cellsOfColumn(table.rows, index).filter(hasValue);
   if (field === 'countryCode' && couldMeanFlag(header)) {
     return false;
+  }
+  if (field === 'lat' || field === 'lon') {
+    return !table.columns.some(column => isCoordinatePart(column.header));
   }
   if (field === 'position' && isPlace(header)) {
     return values.filter(looksLikePosition).length > values.length / 2;

@@ -25,7 +25,8 @@ export const usualHeaders: Record<ImportField, string[]> = {
     latitude longitude, gps, wkt, geom, location, localisation`),
   positionAccuracy: list('position accuracy, accuracy, précision de la position, précision'),
   isProtected: list(
-    'is protected, protected, protected site, protection, war grave, protégé, protégée',
+    `is protected, protected, protected site, protected wreck, protection,
+    protection status, protected status, war grave, designated, protégé, protégée, site protégé`,
   ),
   countryCode: list(`country code, country iso, iso code, iso, iso2, iso3, country, country name,
     coastal state, code pays, pays, país`),

@@ -74,6 +74,16 @@ test.each([
   expect((await read(file)).warnings).toEqual([expect.stringContaining(warning)]);
 });
 
+test.each([
+  'Name,Lat deg,Lat min,Lon deg,Lon min\nVasa,59,19,18,5',
+  'Name,Lat,Lon,E/W\nMary,51,8,W',
+])('coordinates split as in %j give a warning and no position', async csv => {
+  expect(await read(csv)).toMatchObject({
+    wrecks: [{ lat: null, lon: null }],
+    warnings: [expect.stringContaining('looks like part of a coordinate')],
+  });
+});
+
 test('a flag that is mapped to the country gives a warning', async () => {
   const { warnings } = await read('Flag\nSpain', { mapping: { countryCode: 0 } });
 

@@ -41,6 +41,7 @@ test.each([
   ['title rows', `Wrecks of Spain, France, and beyond\nDate;2024\n\n${withSemicolons}`],
   ['empty rows', clean.replaceAll('\n', '\n\n,,,,,,\n')],
   ['an empty first column', clean.replace(/^(?=.)/gm, ',')],
+  ['a rule under the headers', clean.replace('W1', '-----\nW1')],
   ['repeated headers', clean.replace('W2', `${headers}\nW2`)],
   ['spaces around cells', clean.replaceAll(',', ' , ')],
   ['headers in capitals', clean.replace(headers, headers.toUpperCase())],
