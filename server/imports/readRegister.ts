@@ -26,12 +26,15 @@ export interface ReadRegister {
   warnings: string[];
 }
 
-/** A row is known by its reference, or else by all its cells. Repeats are known by their order. */
+/** A row is known by its reference, or else by all its cells. Identical rows are numbered. */
 function createRowKeys(table: Table): (wreck: ImportedWreck) => string {
   const cellsByRow = new Map(table.rows.map(row => [row.number, row.cells]));
   const timesSeen = new Map<string, number>();
   return ({ reference, row }) => {
-    const identity = sha256(JSON.stringify(reference ?? cellsByRow.get(row)));
+    if (reference !== null) {
+      return sha256(reference);
+    }
+    const identity = sha256(JSON.stringify(cellsByRow.get(row)));
     const times = (timesSeen.get(identity) ?? 0) + 1;
     timesSeen.set(identity, times);
     return `${identity}:${times}`;
@@ -44,12 +47,11 @@ export function readRegister(
   onProgress?: OnProgress,
 ): ReadRegister {
   const { wrecks, problems, warnings } = readWrecks(table, options, onProgress);
-  const sources = [{ label: options.register, url: options.registerUrl }];
   const rowKeyOf = createRowKeys(table);
   const rows = wrecks.map(wreck => ({
     rowKey: rowKeyOf(wreck),
     ...wreck,
-    content: { ...wreck.content, status: options.status, sources },
+    content: { ...wreck.content, status: options.status },
   }));
   return { options, rows, problems, warnings };
 }

@@ -59,7 +59,7 @@ describe('the import command without a database', () => {
     [['--map', 'ship=name'], 'The fields are title, reference,'],
     [['--units', 'cubits'], 'Allowed choices are metres, m, feet, ft.'],
     [['--country', 'Atlantis'], "argument 'Atlantis' is invalid"],
-    [['--register-url', 'example.org'], 'Enter a link that starts with'],
+    [['--dry-run', '--register-url', 'example.org'], 'Enter a link that starts with'],
     [['--map', 'title=id'], 'The field title is mapped twice.'],
   ])('the options %j are refused', (options, message) => {
     expect(runImport(options)).toMatchObject({
