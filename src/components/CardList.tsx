@@ -1,4 +1,5 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../styles/spacing';
 
@@ -7,7 +8,10 @@ function Gap() {
 }
 
 /** A long list of cards that renders only those in view. */
-export function CardList<Item>(props: FlashListProps<Item>) {
+export function CardList<Item>({
+  header,
+  ...props
+}: FlashListProps<Item> & { header?: ReactNode }) {
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
@@ -16,6 +20,13 @@ export function CardList<Item>(props: FlashListProps<Item>) {
       maintainVisibleContentPosition={{ disabled: true }}
       ItemSeparatorComponent={Gap}
       contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {header}
+          {/* Takes a gap after the last thing above it, and no room when there is nothing. */}
+          <View />
+        </View>
+      }
       {...props}
     />
   );
@@ -24,5 +35,6 @@ export function CardList<Item>(props: FlashListProps<Item>) {
 const styles = StyleSheet.create({
   // The last card can scroll clear of a floating button.
   content: { padding: spacing.regular, paddingBottom: sizes.touchTarget + spacing.huge },
+  header: { gap: spacing.medium },
   gap: { height: spacing.medium },
 });

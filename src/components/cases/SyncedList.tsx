@@ -1,10 +1,8 @@
 import type { FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../contexts/AccountContext';
 import { usePendingIds } from '../../hooks/useCases';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { spacing } from '../../styles/spacing';
 import { CardList } from '../CardList';
 import { CaseNotices } from './CaseNotices';
 
@@ -28,20 +26,14 @@ export function SyncedList<Item extends { id: string }>(props: Props<Item>) {
       data={items}
       keyExtractor={item => item.id}
       renderItem={({ item }) => renderCard(item, pendingIds.has(item.id))}
-      ListHeaderComponent={
-        <View style={styles.header}>
+      header={
+        <>
           <CaseNotices caseId={caseId} />
           {header}
-          {/* Takes a gap after the last thing above it, and no room when there is nothing. */}
-          <View />
-        </View>
+        </>
       }
       ListEmptyComponent={empty}
       {...pullToRefresh}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  header: { gap: spacing.medium },
-});

@@ -42,7 +42,7 @@ export function ImportReport({ job }: { job: RegisterImport }) {
       data={hasProblems ? problems.items : []}
       renderItem={({ item }) => <ProblemCard {...item} />}
       onEndReached={problems.loadMore}
-      ListHeaderComponent={
+      header={
         <>
           {job.failure !== null && (
             <Notice
