@@ -6,10 +6,6 @@ export function damaged(kind: MediaKind): Refusal {
   return new Refusal('invalid', `That ${kind} is damaged or cut off. Try another copy of it.`);
 }
 
-export function incompleteUpload(): Refusal {
-  return new Refusal('invalid', 'The upload did not arrive as a whole form. Send it again.');
-}
-
 export function tooManyPixels(): Refusal {
   const megapixels = limits.imagePixels / 1_000_000;
   return new Refusal(
