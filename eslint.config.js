@@ -50,6 +50,7 @@ const noPhoneLibraries = {
     'react-native-maps',
     'react-native-pdf',
     'react-native-permissions',
+    'react-native-share',
     'react-native-webview',
   ),
   message: 'Only src/native/ imports a phone-only library.',

@@ -6,6 +6,7 @@ import type { MapViewProps } from './MapView';
 import type { Permissions } from './Permissions';
 import type { Pickers } from './Pickers';
 import type { Connectivity, Lifecycle, Locator } from './sensors';
+import type { Sharing } from './Sharing';
 import type { Keychain, Storage } from './storage';
 import type { Transfers } from './Transfers';
 import type { ImageViewerProps, ModelViewProps, PdfViewProps } from './viewers';
@@ -25,6 +26,7 @@ export interface Device {
   ImageViewer: ComponentType<ImageViewerProps>;
   ModelView: ComponentType<ModelViewProps>;
   PdfView: ComponentType<PdfViewProps>;
+  sharing: Sharing;
   about: { version: string; showLicences(title: string): void };
   ConfirmDialog: ComponentType<ConfirmDialogProps>;
   /** Null in a build with no Maps key, where mounting Google's map would crash. */

@@ -2,6 +2,7 @@ import { createInstance } from 'i18next';
 import { account } from './en/account';
 import { archive, records } from './en/archive';
 import { board } from './en/board';
+import { caseToGo } from './en/caseToGo';
 import { common, countries, failures, permissions } from './en/common';
 import { editor } from './en/editor';
 import { evidence } from './en/evidence';
@@ -20,6 +21,7 @@ const translation = {
   archive,
   attention,
   board,
+  caseToGo,
   common,
   countries,
   dossier,

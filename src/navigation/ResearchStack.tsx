@@ -5,6 +5,7 @@ import { CaseDetailScreen } from '../screens/CaseDetailScreen/CaseDetailScreen';
 import { NeedsAttentionScreen } from '../screens/NeedsAttentionScreen/NeedsAttentionScreen';
 import { ZoneDetailScreen } from '../screens/ZoneDetailScreen/ZoneDetailScreen';
 import { EvidenceDetailScreen } from '../screens/EvidenceDetailScreen/EvidenceDetailScreen';
+import { CaseToGoScreen } from '../screens/CaseToGoScreen/CaseToGoScreen';
 import type { ResearchRoutes } from './routes';
 import { stackOptions } from './stackOptions';
 
@@ -19,6 +20,7 @@ export function ResearchStack() {
       <Stack.Screen name="NeedsAttention" component={NeedsAttentionScreen} />
       <Stack.Screen name="ZoneDetail" component={ZoneDetailScreen} />
       <Stack.Screen name="EvidenceDetail" component={EvidenceDetailScreen} />
+      <Stack.Screen name="CaseToGo" component={CaseToGoScreen} />
     </Stack.Navigator>
   );
 }

@@ -23,6 +23,7 @@ export type ResearchRoutes = RecordRoutes & {
   CaseDetail: { caseId: string };
   ZoneDetail: ItemParams;
   EvidenceDetail: ItemParams;
+  CaseToGo: { caseId: string };
   NeedsAttention: undefined;
 };
 export type ProfileRoutes = {

@@ -15,7 +15,7 @@ const request = { filePath: '1.png', signal: new AbortController().signal, onPro
 
 describe.each([
   ['an upload', () => mediaApi.upload({ ...request, mime: 'image/png', fields: {} })],
-  ['a download', () => mediaApi.download('1', 'full', request)],
+  ['a download', () => mediaApi.getFile('media/1', request)],
 ])('%s', (_kind, start) => {
   test('times out when it makes no progress', async () => {
     const transfer = start();

@@ -81,7 +81,7 @@ export const help = {
     tips: [
       {
         heading: 'Adding records',
-        text: 'Open a record from the map or the Archive and tap "Add to dossier". Its text is then kept on this phone.',
+        text: 'Open a record from the map or the Archive and tap "Add to dossier". Its text is then kept on this phone. For its images and model too, choose "Keep offline" in the case menu.',
       },
       {
         heading: 'Withdrawn records',

@@ -1,5 +1,6 @@
 import type { Case } from '@lagan/domain/cases/items';
 import { useTranslation } from 'react-i18next';
+import type { SheetAction } from '../../components/ActionSheet';
 import { HeaderBand } from '../../components/HeaderBand';
 import { MenuButton } from '../../components/MenuRow';
 import { useCaseMenu } from '../../hooks/useCaseMenu';
@@ -11,6 +12,11 @@ export function CaseHeader({ item, subTab }: { item: Case; subTab: SubTab }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { edit, changeStatus, remove } = useCaseMenu(item, navigation.goBack);
+  const openToGo = () => navigation.navigate('CaseToGo', { caseId: item.id });
+  const toGo: SheetAction[] = [
+    { label: t('caseToGo.keep.title'), icon: 'cloud-download-outline', onPress: openToGo },
+    { label: t('caseToGo.export.title'), icon: 'export-variant', onPress: openToGo },
+  ];
 
   return (
     <HeaderBand
@@ -18,7 +24,11 @@ export function CaseHeader({ item, subTab }: { item: Case; subTab: SubTab }) {
       subtitle={describeCase(t, item)}
       help={subTab}
       actions={
-        <MenuButton color="onPrimary" title={item.title} actions={[edit, changeStatus, remove]} />
+        <MenuButton
+          color="onPrimary"
+          title={item.title}
+          actions={[edit, ...toGo, changeStatus, remove]}
+        />
       }
     />
   );

@@ -10,9 +10,12 @@ import { startSyncing } from '../cases/syncSchedule';
 import { watchConnection } from '../connection';
 import { openEvidenceFiles } from '../evidence/evidenceFiles';
 import { fieldsToSend, isForEvidence } from '../evidence/fileUses';
+import { createCaseExports } from '../exports/caseExports';
 import { createRegisterImports } from '../imports/registerImports';
 import { createMediaCache } from '../media/mediaCache';
 import { createUploadQueue } from '../media/uploadQueue';
+import { createKeptCases } from '../offline/keptCases';
+import { keepCasesOffline } from '../offline/offlineCases';
 import { createPinIndex } from '../pins/pinIndex';
 import { openAccountSpace } from './accountSpace';
 
@@ -29,7 +32,8 @@ export function openAccount(device: Device, { token, user }: Session, onExpired:
   const api = createApi(device.http, { token, onExpired });
   const patientApi = createApi(device.http, { token, onExpired }, BACKGROUND_TIMEOUT_MS);
   const mediaApi = createMediaApi(transfers, { token, onExpired });
-  const media = createMediaCache({ mediaApi, storage, files });
+  const kept = createKeptCases(storage);
+  const media = createMediaCache({ mediaApi, storage, files, keptMediaIds: kept.mediaIds });
   const archive = createArchive({ api, storage, media });
   const pins = createPinIndex({ api: patientApi, files });
   const caseBook = createCaseBook({ api: patientApi, storage, now: () => new Date() });
@@ -44,6 +48,7 @@ export function openAccount(device: Device, { token, user }: Session, onExpired:
 
   const sync = startSyncing(caseBook, connection);
   const evidence = openEvidenceFiles({ caseBook, uploads, media, storage, syncNow: sync.now });
+  const offline = keepCasesOffline({ caseBook, kept, copies: archive.copies, evidence, media });
   const stopKeepingRecords = keepDossierRecords(caseBook, archive.copies);
   const stopRefreshing = uploads.onArrival(upload => {
     if (!isForEvidence(upload)) {
@@ -66,6 +71,8 @@ export function openAccount(device: Device, { token, user }: Session, onExpired:
     evidence,
     drafts,
     sync,
+    offline,
+    caseExports: createCaseExports({ caseBook, mediaApi, files, sharing: device.sharing }),
     /** How many things would be lost by erasing the account from this phone now. */
     async countUnsentWork(): Promise<number> {
       await caseBook.load();
@@ -82,6 +89,7 @@ export function openAccount(device: Device, { token, user }: Session, onExpired:
       stopKeepingRecords();
       stopRefreshing();
       stopCatchingUp();
+      offline.close();
       evidence.close();
       uploads.close();
       media.close();

@@ -1,4 +1,4 @@
-import { mediaFileSchema, type MediaSize } from '@lagan/domain/media';
+import { mediaFileSchema } from '@lagan/domain/media';
 import type { z } from 'zod';
 import type { TransferRequest, Transfers, UploadRequest } from '../../device/Transfers';
 import { parseJson } from '../json';
@@ -19,7 +19,7 @@ export interface MediaApi {
     request: Unaddressed<UploadRequest>,
   ): Promise<Answer>;
   upload(request: Unaddressed<UploadRequest>): Promise<void>;
-  download(id: string, size: MediaSize, request: Unaddressed<TransferRequest>): Promise<void>;
+  getFile(path: string, request: Unaddressed<TransferRequest>): Promise<void>;
 }
 
 async function unlessStalled<Answer>(
@@ -78,8 +78,8 @@ export function createMediaApi(transfers: Transfers, bearer: Bearer): MediaApi {
       await postFile('media', mediaFileSchema, request);
     },
 
-    async download(id, size, request) {
-      const address = addressTo(`media/${id}?size=${size}`, bearer);
+    async getFile(path, request) {
+      const address = addressTo(path, bearer);
       const response = await unlessStalled(request, controls =>
         transfers.download({ ...request, ...address, ...controls }),
       );

@@ -49,8 +49,10 @@ export function createRecordCopies(queries: StoredQueries, { api, media }: CopyS
     return newest;
   }
 
-  async function renew(id: string) {
-    await queries.write(recordKey(id), await fetchNewest(id));
+  async function renew(id: string): Promise<RecordCopy> {
+    const newest = await fetchNewest(id);
+    await queries.write(recordKey(id), newest);
+    return newest;
   }
 
   async function availableAmong(ids: string[]): Promise<Set<string>> {
@@ -85,5 +87,5 @@ export function createRecordCopies(queries: StoredQueries, { api, media }: CopyS
     }
   }
 
-  return { keep, readAll, fetchNewest, followWithdrawals };
+  return { keep, renew, readAll, fetchNewest, followWithdrawals };
 }

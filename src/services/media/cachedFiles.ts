@@ -1,6 +1,7 @@
 import { limits } from '@lagan/domain/limits';
 import type { FileStore, StoredFile } from '../../device/Files';
 import type { Storage } from '../../device/storage';
+import { mediaIdIn } from './fileNames';
 
 const FOLDER = 'media';
 
@@ -22,8 +23,17 @@ async function listOldestFirst(files: FileStore, storage: Storage): Promise<Cach
     .sort((a, b) => a.lastUse - b.lastUse);
 }
 
-/** A folder of bounded size, which makes room by dropping the least recently used files. */
-export async function openCachedFiles(files: FileStore, storage: Storage) {
+const sumOfBytes = (files: StoredFile[]) => files.reduce((sum, file) => sum + file.sizeBytes, 0);
+
+/**
+ * A folder of bounded size, which makes room by dropping the least recently used files. Those that
+ * are kept offline are never dropped, and do not count towards the bound.
+ */
+export async function openCachedFiles(
+  files: FileStore,
+  storage: Storage,
+  keptMediaIds: () => Promise<Set<string>>,
+) {
   const found = await listOldestFirst(files, storage);
   // A Map keeps the order of insertion, so the least recently used file is always its first.
   const filesByName = new Map<string, StoredFile>(found.map(file => [file.name, file]));
@@ -43,9 +53,11 @@ export async function openCachedFiles(files: FileStore, storage: Storage) {
     await storage.removeMany(names.map(pathOf));
   }
 
-  function namesToEvict(bytesNeeded: number): string[] {
-    const oldestFirst = [...filesByName.values()];
-    let totalBytes = oldestFirst.reduce((sum, file) => sum + file.sizeBytes, bytesNeeded);
+  function namesToEvict(bytesNeeded: number, keptIds: Set<string>): string[] {
+    const oldestFirst = [...filesByName.values()].filter(
+      ({ name }) => !keptIds.has(mediaIdIn(name)),
+    );
+    let totalBytes = sumOfBytes(oldestFirst) + bytesNeeded;
     const names = [];
     for (const file of oldestFirst) {
       if (totalBytes <= limits.mediaCacheBytes) {
@@ -60,6 +72,8 @@ export async function openCachedFiles(files: FileStore, storage: Storage) {
   return {
     names: () => [...filesByName.keys()],
     sizeOf: (name: string) => filesByName.get(name)?.sizeBytes,
+    bytesOf: (mediaIds: Set<string>) =>
+      sumOfBytes([...filesByName.values()].filter(({ name }) => mediaIds.has(mediaIdIn(name)))),
     remove,
 
     /** Counts as a use of the file. Null if it is not here. */
@@ -79,8 +93,9 @@ export async function openCachedFiles(files: FileStore, storage: Storage) {
 
     async moveIn(from: string, name: string): Promise<string> {
       const sizeBytes = await files.sizeOf(from);
+      const keptIds = await keptMediaIds();
       await files.move(from, pathOf(name));
-      const evicted = namesToEvict(sizeBytes);
+      const evicted = namesToEvict(sizeBytes, keptIds);
       noteUse({ name, sizeBytes });
       await remove(evicted);
       return files.uriOf(pathOf(name));

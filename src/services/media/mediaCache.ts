@@ -30,6 +30,8 @@ export interface MediaCache {
   describeFullCopy(id: string): Promise<StagedFile | null>;
   /** Gives up a full copy so that it can be uploaded again. */
   restage(copy: StagedFile): Promise<void>;
+  /** What every size of these files takes up on the phone. */
+  bytesOf(mediaIds: string[]): Promise<number>;
   /** Removes every size of these files. */
   remove(mediaIds: string[]): Promise<void>;
   close(): void;
@@ -45,6 +47,7 @@ interface CacheSources {
   mediaApi: MediaApi;
   storage: Storage;
   files: FileStore;
+  keptMediaIds(): Promise<Set<string>>;
 }
 
 function formatOf({ size, mime }: MediaRequest): MediaFormat {
@@ -53,14 +56,21 @@ function formatOf({ size, mime }: MediaRequest): MediaFormat {
 
 const nameOf = (request: MediaRequest) => cachedNameOf(request.id, request.size, formatOf(request));
 
-export function createMediaCache({ mediaApi, storage, files }: CacheSources): MediaCache {
+export function createMediaCache({
+  mediaApi,
+  storage,
+  files,
+  keptMediaIds,
+}: CacheSources): MediaCache {
   const downloadsByName = new Map<string, Download>();
   const inTurn = pLimit(DOWNLOADS_AT_ONCE);
   let opening: Promise<CachedFiles> | null = null;
 
   /** The folder is read at its first use, to keep it out of the app's launch. */
   async function open(): Promise<CachedFiles> {
-    opening ??= files.remove(UNFINISHED_FOLDER).then(() => openCachedFiles(files, storage));
+    opening ??= files
+      .remove(UNFINISHED_FOLDER)
+      .then(() => openCachedFiles(files, storage, keptMediaIds));
     try {
       return await opening;
     } catch (error) {
@@ -77,7 +87,11 @@ export function createMediaCache({ mediaApi, storage, files }: CacheSources): Me
     const cached = await open();
     const filePath = `${UNFINISHED_FOLDER}/${nameOf(request)}`;
     try {
-      await mediaApi.download(request.id, request.size, { filePath, signal, onProgress });
+      await mediaApi.getFile(`media/${request.id}?size=${request.size}`, {
+        filePath,
+        signal,
+        onProgress,
+      });
       const start = await files.readStart(filePath, SIGNATURE_BYTES);
       if (!readMediaFormat(start, [formatOf(request).kind]).ok) {
         // A Wi-Fi portal answered with its own page.
@@ -119,6 +133,7 @@ export function createMediaCache({ mediaApi, storage, files }: CacheSources): Me
     findOriginal: async id => findOriginal(await open(), id),
     describeFullCopy: async id => describeFullCopy(await open(), id),
     restage: async copy => (await open()).moveOut(copy.name, stagedPathOf(copy)),
+    bytesOf: async mediaIds => (await open()).bytesOf(new Set(mediaIds)),
 
     async remove(mediaIds) {
       const cached = await open();
