@@ -1,7 +1,7 @@
 import english from 'i18n-iso-countries/langs/en.json';
 import { z } from 'zod';
 
-export const INTERNATIONAL_WATERS = 'XZ';
+const INTERNATIONAL_WATERS = 'XZ';
 export const UNKNOWN_COUNTRY = 'ZZ';
 
 // ISO's formal names for these are not the ones people look for in a list.

@@ -28,6 +28,5 @@ export const mediaFileSchema = imageLabelSchema.extend({
 export const mediaSizeSchema = z.enum(['thumbnail', 'screen', 'full']);
 
 export type MediaKind = z.infer<typeof mediaKindSchema>;
-export type ImageLabel = z.infer<typeof imageLabelSchema>;
 export type MediaFile = z.infer<typeof mediaFileSchema>;
 export type MediaSize = z.infer<typeof mediaSizeSchema>;

@@ -1,3 +1,4 @@
+import type { CaseContents } from '@lagan/domain/cases/CaseContents';
 import { editedItemId } from '@lagan/domain/cases/edits';
 import type { Case, ItemOf, ItemType } from '@lagan/domain/cases/items';
 import { lastUpdateIn, newestFirst } from '@lagan/domain/cases/times';
@@ -14,13 +15,22 @@ export function useCaseContents(caseId: string) {
   return useCaseBook(state => state.cases.get(caseId));
 }
 
+// An edit replaces only its own case's contents, so no other case is read through again.
+const datedCases = new WeakMap<CaseContents, Case[]>();
+
+function datedCaseIn(contents: CaseContents): Case[] {
+  const dated =
+    datedCases.get(contents) ??
+    contents.allOf('case').map(each => ({ ...each, updatedAt: lastUpdateIn(contents) }));
+  datedCases.set(contents, dated);
+  return dated;
+}
+
 /** Newest first. Each case is dated by the latest change to anything in it. */
 export function useCaseList(status: Case['status']): Case[] {
   const cases = useCaseBook(state => state.cases);
   return useMemo(() => {
-    const dated = [...cases.values()].flatMap(contents =>
-      contents.allOf('case').map(each => ({ ...each, updatedAt: lastUpdateIn(contents) })),
-    );
+    const dated = [...cases.values()].flatMap(datedCaseIn);
     return newestFirst(dated.filter(each => each.status === status));
   }, [cases, status]);
 }

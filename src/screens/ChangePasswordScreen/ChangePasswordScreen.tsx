@@ -3,7 +3,7 @@ import { passwordChangeSchema } from '@lagan/domain/accounts';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormPage } from '../../components/form/FormPage';
-import { TextField } from '../../components/form/TextField';
+import { PasswordField } from '../../components/form/credentialFields';
 import { Text } from '../../components/Text';
 import { useAccount } from '../../contexts/AccountContext';
 import { useToast } from '../../contexts/ToastContext';
@@ -27,18 +27,16 @@ export function ChangePasswordScreen() {
 
   return (
     <FormPage title={t('profile.changePassword')} saving={saving}>
-      <TextField
+      <PasswordField
         control={form.control}
         name="currentPassword"
-        kind="password"
         label={t('profile.currentPassword')}
       />
-      <TextField
+      <PasswordField
         control={form.control}
         name="newPassword"
-        kind="newPassword"
+        isNew
         label={t('profile.newPassword')}
-        hint={t('account.passwordRule')}
         onSubmit={saving.run}
       />
       <Text variant="bodySmall" color="textSecondary">

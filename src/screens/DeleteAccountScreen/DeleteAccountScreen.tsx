@@ -3,7 +3,7 @@ import { accountDeletionSchema } from '@lagan/domain/accounts';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SubmitButton } from '../../components/form/SubmitButton';
-import { TextField } from '../../components/form/TextField';
+import { PasswordField } from '../../components/form/credentialFields';
 import { HeaderBand } from '../../components/HeaderBand';
 import { Notice } from '../../components/Notice';
 import { Page, PageBody, PageFooter } from '../../components/Page';
@@ -37,12 +37,7 @@ export function DeleteAccountScreen() {
       <PageBody>
         <Notice tone="caution" icon="alert-outline" message={t('profile.deletion.warning')} />
         {user.isCurator && <Text color="textSecondary">{t('profile.deletion.recordsStay')}</Text>}
-        <TextField
-          control={form.control}
-          name="password"
-          kind="password"
-          label={t('account.password')}
-        />
+        <PasswordField control={form.control} name="password" />
       </PageBody>
       <PageFooter>
         <SubmitButton

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { BrandedPage } from '../../components/BrandedPage';
 import { Button } from '../../components/Button';
 import { SubmitButton } from '../../components/form/SubmitButton';
-import { TextField } from '../../components/form/TextField';
+import { EmailField } from '../../components/form/credentialFields';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useSessionKeeper } from '../../contexts/SessionContext';
@@ -34,14 +34,7 @@ export function ForgotPasswordScreen({ route }: ScreenProps<'ForgotPassword'>) {
       ) : (
         <>
           <Text color="textSecondary">{t('account.forgot.introduction')}</Text>
-          <TextField
-            control={form.control}
-            name="email"
-            kind="email"
-            icon="email-outline"
-            label={t('account.email')}
-            onSubmit={send.run}
-          />
+          <EmailField control={form.control} name="email" onSubmit={send.run} />
           <SubmitButton label={t('account.forgot.send')} action={send} />
         </>
       )}

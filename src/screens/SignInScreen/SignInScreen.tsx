@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { BrandedPage } from '../../components/BrandedPage';
 import { Button } from '../../components/Button';
 import { SubmitButton } from '../../components/form/SubmitButton';
-import { TextField } from '../../components/form/TextField';
+import { EmailField, PasswordField } from '../../components/form/credentialFields';
 import { Notice } from '../../components/Notice';
 import { useSessionKeeper, useSessionState } from '../../contexts/SessionContext';
 import { useSubmit } from '../../hooks/useSubmit';
@@ -27,21 +27,8 @@ export function SignInScreen() {
   return (
     <BrandedPage title={t('account.signIn')}>
       {expiredEmail !== undefined && <Notice message={t('account.sessionEnded')} />}
-      <TextField
-        control={form.control}
-        name="email"
-        kind="email"
-        icon="email-outline"
-        label={t('account.email')}
-      />
-      <TextField
-        control={form.control}
-        name="password"
-        kind="password"
-        icon="lock-outline"
-        label={t('account.password')}
-        onSubmit={signIn.run}
-      />
+      <EmailField control={form.control} name="email" />
+      <PasswordField control={form.control} name="password" onSubmit={signIn.run} />
       <Button
         variant="quiet"
         label={t('account.forgot.title')}

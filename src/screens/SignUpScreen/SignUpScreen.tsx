@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { BrandedPage } from '../../components/BrandedPage';
 import { Button } from '../../components/Button';
 import { SubmitButton } from '../../components/form/SubmitButton';
-import { TextField } from '../../components/form/TextField';
+import { EmailField, PasswordField } from '../../components/form/credentialFields';
 import { useSessionKeeper } from '../../contexts/SessionContext';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useAppNavigation } from '../../navigation/routes';
@@ -21,22 +21,8 @@ export function SignUpScreen() {
 
   return (
     <BrandedPage title={t('account.createAccount')}>
-      <TextField
-        control={form.control}
-        name="email"
-        kind="email"
-        icon="email-outline"
-        label={t('account.email')}
-      />
-      <TextField
-        control={form.control}
-        name="password"
-        kind="newPassword"
-        icon="lock-outline"
-        label={t('account.password')}
-        hint={t('account.passwordRule')}
-        onSubmit={signUp.run}
-      />
+      <EmailField control={form.control} name="email" />
+      <PasswordField control={form.control} name="password" isNew onSubmit={signUp.run} />
       <SubmitButton label={t('account.signUp')} action={signUp} />
       <Button variant="quiet" label={t('account.haveAccount')} onPress={navigation.goBack} />
     </BrandedPage>
