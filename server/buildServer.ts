@@ -9,6 +9,7 @@ import { accountRoutes } from './accounts/routes';
 import { archiveRoutes } from './archive/routes';
 import type { Backend } from './Backend';
 import { caseRoutes } from './cases/routes';
+import { exportRoutes } from './exports/routes';
 import { enforceAccess } from './http/access';
 import { addBackground } from './http/background';
 import { createErrorHandler, refuseUnknownRoute } from './http/errors';
@@ -62,6 +63,7 @@ export function buildServer(backend: Backend, options: ServerOptions = {}): Fast
       api.register(profileRoutes, backend);
       api.register(archiveRoutes, backend);
       api.register(caseRoutes, backend);
+      api.register(exportRoutes, backend);
       api.register(mediaRoutes, backend);
       api.register(importRoutes, backend);
     },

@@ -12,6 +12,7 @@ jest.mock('react-native-legal', () => ({}));
 jest.mock('react-native-maps', () => ({}));
 jest.mock('react-native-pdf', () => ({}));
 jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
+jest.mock('react-native-share', () => ({}));
 jest.mock('react-native-webview', () => ({}));
 
 const apiUrl = 'https://api.lagan.test';

@@ -9,6 +9,7 @@ import { MemoryModelView } from './MemoryModelView';
 import { MemoryPdfView } from './MemoryPdfView';
 import { createMemoryPermissions } from './memoryPermissions';
 import { createMemoryPickers } from './memoryPickers';
+import { createMemorySharing } from './memorySharing';
 import { createMemoryKeychain, createMemoryStorage } from './memoryStorage';
 import { createMemoryTransfers } from './memoryTransfers';
 
@@ -25,6 +26,7 @@ export function createMemoryPhone(network: FakeHttp) {
   const files = createMemoryFiles();
   const permissions = createMemoryPermissions();
   const { pickers, offerFiles, refusePhotos, removeCamera } = createMemoryPickers(files);
+  const { sharing, shared } = createMemorySharing(files);
   let isOnline = true;
 
   function listen(event: 'connectivity' | 'return', listener: (isOnline: boolean) => void) {
@@ -50,6 +52,7 @@ export function createMemoryPhone(network: FakeHttp) {
     lifecycle: { onReturn: listener => listen('return', listener) },
     locator: { currentPosition: async () => PHONE_POSITION },
     pickers,
+    sharing,
     ImageViewer: MemoryImageViewer,
     ModelView: MemoryModelView,
     PdfView: MemoryPdfView,
@@ -68,6 +71,7 @@ export function createMemoryPhone(network: FakeHttp) {
     storage,
     files,
     permissions,
+    shared,
     offerFiles,
     refusePhotos,
     removeCamera,

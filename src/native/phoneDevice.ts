@@ -14,6 +14,7 @@ import { ModelView } from './model/ModelView';
 import { PdfView } from './PdfView';
 import { permissions } from './permissions';
 import { pickers } from './pickers';
+import { sharing } from './sharing';
 import { storage } from './storage';
 import { createTransfers } from './transfers';
 
@@ -29,6 +30,7 @@ export function createPhoneDevice({ apiUrl, hasMapsKey }: Settings): Device {
     permissions,
     locator: createLocator(),
     pickers,
+    sharing,
     about,
     ImageViewer,
     ModelView,

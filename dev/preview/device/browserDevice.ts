@@ -10,6 +10,7 @@ import { PdfView } from './PdfView';
 import { permissions } from './permissions';
 import { pickers } from './pickers';
 import { connectivity, lifecycle, locator } from './sensors';
+import { sharing } from './sharing';
 import { keychain, storage } from './storage';
 import { transfers } from './transfers';
 
@@ -24,6 +25,7 @@ export const browserDevice: Device = {
   permissions,
   locator,
   pickers,
+  sharing,
   about,
   ImageViewer,
   ModelView,
