@@ -1,10 +1,17 @@
 import { z } from 'zod';
 import { Refusal } from './http/Refusal';
 
+// Part of such a password would be read as the host, which a connection error then quotes.
+const hasEncodedPassword = z.refine<string>(
+  url => !/\/\/[^/?#]*[/?#][^=]*@/.test(url),
+  'must have its password percent-encoded, such as %2F for /',
+);
+
 const databaseSettings = z.object({
   DATABASE_URL: z
     .string("must be PostgreSQL's address, such as postgres://lagan:secret@localhost/lagan")
-    .regex(/^postgres(ql)?:\/\//),
+    .regex(/^postgres(ql)?:\/\//)
+    .check(hasEncodedPassword),
 });
 
 const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
@@ -12,11 +19,13 @@ const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
 });
 
 const serverSettings = databaseSettings.extend({
-  SMTP_URL: z.url({
-    protocol: /^smtps?$/,
-    hostname: /./,
-    error: "must be a mail server's address, such as smtps://user:secret@mail.example.org",
-  }),
+  SMTP_URL: z
+    .url({
+      protocol: /^smtps?$/,
+      hostname: /./,
+      error: "must be a mail server's address, such as smtps://user:secret@mail.example.org",
+    })
+    .check(hasEncodedPassword),
   MAIL_FROM: z.string('must be a sender, such as "Lagan <lagan@example.org>"').includes('@'),
   PUBLIC_URL: z
     .url({

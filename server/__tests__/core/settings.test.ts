@@ -17,6 +17,8 @@ test('every missing setting is named at once', () => {
 test.each([
   ['DATABASE_URL', 'mysql://localhost/lagan'],
   ['SMTP_URL', 'localhost:1025'],
+  ['DATABASE_URL', 'postgres://lagan:p@ss/word@localhost/lagan'],
+  ['SMTP_URL', 'smtp://lagan:12/abc@localhost'],
   ['MAIL_FROM', 'Lagan'],
   ['PUBLIC_URL', 'example.org'],
   ['PORT', 'eighty'],
