@@ -42,10 +42,10 @@ test('a sheet that cannot open is a failure', async () => {
   await expect(sharing.share(file)).rejects.toThrow('not_available');
 });
 
-test("Android's file provider covers the exports and nothing else", () => {
+test("Android's file provider covers only the accounts' folders, where exports land", () => {
   const paths = readFileSync('android/app/src/main/res/xml/share_download_paths.xml', 'utf8');
 
   const covered = [...paths.matchAll(/<([\w-]+) .*path="(.*)"/g)];
 
-  expect(covered.map(([, root, path]) => `${root}/${path}`)).toEqual([absolutePathOf('exports/')]);
+  expect(covered.map(([, root, path]) => `${root}/${path}`)).toEqual([absolutePathOf('accounts/')]);
 });

@@ -12,15 +12,14 @@ import { formatPosition } from '@lagan/domain/positions';
 import { formatPeriod, formatYear } from '@lagan/domain/years';
 import { describeAccuracy } from '../words';
 
-/** Text by label. The report leaves out what is empty. */
-type Facts = Record<string, string>;
+/** A text or a list, by label. The report leaves out what is empty. */
+type Facts = Record<string, string | string[]>;
 
 const typeNames = { wreck: 'Wreck', expedition: 'Expedition', trade: 'Trade', route: 'Route' };
 
 const year = (value: number | null) => (value === null ? '' : formatYear(value));
 const measure = (value: number | null, unit = '') =>
   value === null ? '' : formatNumber(value) + unit;
-const lines = (rows: string[]) => rows.join('\n');
 
 function wreckFacts(wreck: WreckRecord): Facts {
   const { position } = summaryOf(wreck);
@@ -40,20 +39,20 @@ function wreckFacts(wreck: WreckRecord): Facts {
 
 function expeditionFacts({ team, objectives, technology, chronology }: ExpeditionRecord): Facts {
   return {
-    Team: lines(team.map(({ name, role }) => (role ? `${name}, ${role}` : name))),
-    Objectives: lines(objectives),
-    Technology: lines(technology),
-    Chronology: lines(chronology.map(({ date, event }) => `${date}: ${event}`)),
+    Team: team.map(({ name, role }) => (role ? `${name}, ${role}` : name)),
+    Objectives: objectives,
+    Technology: technology,
+    Chronology: chronology.map(({ date, event }) => `${date}: ${event}`),
   };
 }
 
 function tradeFacts(trade: TradeRecord): Facts {
   return {
-    Cargoes: lines(trade.cargoes),
-    Ports: lines(trade.ports.map(port => `${port.name}: ${formatPosition(port)}`)),
+    Cargoes: trade.cargoes,
+    Ports: trade.ports.map(port => `${port.name}: ${formatPosition(port)}`),
     Narrative: trade.narrative,
     Context: trade.context,
-    Curiosities: lines(trade.curiosities),
+    Curiosities: trade.curiosities,
   };
 }
 
@@ -66,7 +65,7 @@ function factsOf(record: ArchiveRecord): Facts {
     case 'trade':
       return tradeFacts(record);
     case 'route':
-      return { Period: record.period, Points: lines(record.points.map(formatPosition)) };
+      return { Period: record.period, Points: record.points.map(formatPosition) };
   }
 }
 
@@ -77,9 +76,11 @@ export function recordView(record: ArchiveRecord) {
     country: countryName(record.countryCode),
     period: period && formatPeriod(period),
     summary: record.summary,
-    facts: Object.entries(factsOf(record)).flatMap(([label, text]) =>
-      text ? { label, text } : [],
-    ),
+    facts: Object.entries(factsOf(record))
+      .filter(([, value]) => value.length > 0)
+      .map(([label, value]) =>
+        Array.isArray(value) ? { label, rows: value } : { label, text: value },
+      ),
     sources: 'sources' in record ? record.sources : [],
   };
 }

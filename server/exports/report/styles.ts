@@ -28,6 +28,8 @@ export const styles = `
   blockquote { padding-left: 12px; border-left: 3px solid var(--border); }
   img { display: block; width: 100%; max-height: 280px; margin-bottom: 10px; object-fit: contain; }
   small { display: block; }
+  ::marker { color: var(--ocean); font-size: 0.75rem; font-weight: 700; }
+  .row { display: list-item; margin-left: 1em; }
   .typed { white-space: pre-wrap; }
   .caution { padding: 12px 16px; border-radius: 12px; background: var(--caution-tint); color: var(--caution); }
   .vertices { columns: 15em; padding: 0; list-style-position: inside; font-variant-numeric: tabular-nums; }
@@ -44,11 +46,12 @@ export const styles = `
   }
   @media print {
     html { font-size: 10pt; }
-    header, main { padding: 12px 0; }
+    header, main { padding: 12px 2px; }
     header { background: none; color: var(--deep); }
     nav { display: none; }
-    h2, h3, h4 { break-after: avoid; }
+    h2, h3, h3 + .quiet, h4, dt { break-after: avoid; }
     .tiles article, .card, li { break-inside: avoid; }
     .caution { border: 1px solid; }
+    .card { border: 1px solid var(--border); }
   }
 `;

@@ -10,7 +10,15 @@ const dossier = `
   {{#record}}
   <p class="quiet">{{type}} · {{country}}{{#period}} · {{.}}{{/period}}</p>
   {{#summary}}<p class="typed">{{.}}</p>{{/summary}}
-  <dl>{{#facts}}<div><dt>{{label}}</dt><dd class="typed">{{text}}</dd></div>{{/facts}}</dl>
+  <dl>
+    {{#facts}}
+    <div>
+      <dt>{{label}}</dt>
+      {{#text}}<dd class="typed">{{.}}</dd>{{/text}}
+      {{#rows}}<dd class="row">{{.}}</dd>{{/rows}}
+    </div>
+    {{/facts}}
+  </dl>
   {{#sources.length}}
   <h4>Sources</h4>
   <ol>
