@@ -43,7 +43,8 @@ function reasonToRefuse(contents: CaseContents, { item, caseId }: EditOf<'add'>)
     return 'Its case no longer exists.';
   }
   if (item.type === 'card') {
-    return cardsIn(contents, FIRST_COLUMN).length >= limits.cardsInColumn ? COLUMN_IS_FULL : null;
+    const cards = cardsIn(contents, item.column ?? FIRST_COLUMN);
+    return cards.length >= limits.cardsInColumn ? COLUMN_IS_FULL : null;
   }
   const cap = limits.itemsInCase[item.type];
   return contents.countOf(item.type) >= cap
@@ -67,27 +68,35 @@ function itemAddedBy(
       return { ...item, ...bookkeeping, areaKm2: zoneAreaKm2(item.polygon) };
     case 'evidence':
       return { ...item, ...bookkeeping, file: null };
-    case 'card':
+    case 'card': {
+      const column = item.column ?? FIRST_COLUMN;
       return {
         ...item,
         ...bookkeeping,
         stamps: { ...stamps, column: stamp },
-        column: FIRST_COLUMN,
-        position: cardsIn(contents, FIRST_COLUMN).length,
+        column,
+        position: cardsIn(contents, column).length,
       };
+    }
     default:
       return { ...item, ...bookkeeping };
   }
+}
+
+/** Had this card arrived before its item was deleted, it would have gone with it. */
+function isNeedlessCard(contents: CaseContents, { item, caseId }: EditOf<'add'>): boolean {
+  if (item.type !== 'card' || contents.findOf(item.refType, item.refId)) {
+    return false;
+  }
+  // A column is work, so such a card is refused with the rest of its case, and can be saved again.
+  return item.column === undefined || contents.findOf('case', caseId) !== undefined;
 }
 
 export function decideAdd(contents: CaseContents, edit: EditOf<'add'>): Decision {
   if (edit.item.id !== requiredIdOf(edit.item, edit.caseId)) {
     return refused('It does not belong to this case.');
   }
-  // Had this card arrived before its item was deleted, it would have gone with it.
-  const hasLostItsItem =
-    edit.item.type === 'card' && !contents.findOf(edit.item.refType, edit.item.refId);
-  if (contents.find(edit.item.id) || hasLostItsItem) {
+  if (contents.find(edit.item.id) || isNeedlessCard(contents, edit)) {
     return accepted();
   }
   const reason = reasonToRefuse(contents, edit);

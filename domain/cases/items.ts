@@ -62,6 +62,8 @@ const newCardSchema = z.object({
   id: itemIdSchema,
   refType: boardItemTypeSchema,
   refId: itemIdSchema,
+  /** Without it, the card starts in the first column. */
+  column: boardColumnSchema.optional(),
 });
 const newDossierItemSchema = z.object({
   type: z.literal('dossier'),

@@ -77,9 +77,12 @@ test('an upload waits until the server has its row', async () => {
 
 describe('while an upload has failed', () => {
   beforeEach(async () => {
-    jest.spyOn(phone.device.transfers, 'upload').mockRejectedValueOnce(new Error('Broken pipe'));
+    const upload = jest.spyOn(phone.device.transfers, 'upload');
+    upload.mockRejectedValue(new Error('Broken pipe'));
     await phone.addPhoto();
+    await phone.account.sync.now();
     await anUploadFails();
+    upload.mockRestore();
   });
 
   test('another device has its row and nothing to show', async () => {
@@ -88,12 +91,31 @@ describe('while an upload has failed', () => {
     expect(await tablet.view()).toBeNull();
   });
 
-  test('a later photo goes past it', async () => {
+  test('it is sent again when a sync next succeeds', async () => {
+    await phone.account.sync.now();
+
+    await waitFor(() => expect(phone.allOf('evidence')[0].file).not.toBeNull());
+  });
+
+  test('a later photo goes past it, though it keeps failing', async () => {
+    phone.files.contents.delete(phone.mediaPaths()[0]);
+
     await phone.addPhoto('Anchor');
     await phone.fileArrives(1);
 
-    expect(uploads()).toMatchObject([{ status: 'failed' }]);
+    await waitFor(() => expect(uploads()).toMatchObject([{ status: 'failed' }]));
   });
+
+  test('it counts as unsent work', async () => {
+    expect(await phone.account.countUnsentWork()).toBe(1);
+  });
+});
+
+test('a photo whose row and file are both unsent counts once', async () => {
+  phone.goOffline();
+  await phone.addPhoto();
+
+  expect(await phone.account.countUnsentWork()).toBe(1);
 });
 
 test('an upload whose receipt was lost ends at the next sync', async () => {

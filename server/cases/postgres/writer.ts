@@ -2,6 +2,7 @@ import type { CaseItem } from '@lagan/domain/cases/items';
 import { inBatches } from '@lagan/domain/lists';
 import { sql } from 'kysely';
 import type { Database } from '../../db/Database';
+import { freeRemovedId } from '../../media/postgres/leftovers';
 import { claimMediaId } from '../../media/postgres/mediaRows';
 import type { CaseWriter, Entry } from '../CaseStore';
 import { outlineOf } from '../outlines';
@@ -86,6 +87,7 @@ export function createWriter(database: Database, ownerId: string): CaseWriter {
     ...createReader(database, ownerId),
 
     async addEvidenceFile(media) {
+      await freeRemovedId(database, ownerId, media.id);
       if (!(await claimMediaId(database, media.id))) {
         return 'id-taken';
       }

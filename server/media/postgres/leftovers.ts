@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import type { Database } from '../../db/Database';
 
@@ -9,6 +10,19 @@ export async function listRemovedKeys(database: Database): Promise<string[]> {
     .$narrowType<{ storageKey: string }>()
     .execute();
   return rows.map(row => row.storageKey);
+}
+
+/**
+ * Evidence that one device deleted may be saved again by another, with the same file id. The row
+ * stays under a new id, since the old file may still be waiting to be deleted.
+ */
+export async function freeRemovedId(database: Database, ownerId: string, id: string) {
+  await database
+    .updateTable('removedMedia')
+    .set({ id: randomUUID() })
+    .where('id', '=', id)
+    .where('ownerId', '=', ownerId)
+    .execute();
 }
 
 export async function noteStrays(database: Database, storageKeys: string[], now: Date) {

@@ -9,7 +9,7 @@ import { openDrafts } from '../cases/drafts';
 import { startSyncing } from '../cases/syncSchedule';
 import { watchConnection } from '../connection';
 import { openEvidenceFiles } from '../evidence/evidenceFiles';
-import { fieldsToSend, isForEvidence } from '../evidence/fileUses';
+import { fieldsToSend, fileIdsAddedBy, isForEvidence } from '../evidence/fileUses';
 import { createCaseExports } from '../exports/caseExports';
 import { createRegisterImports } from '../imports/registerImports';
 import { createMediaCache } from '../media/mediaCache';
@@ -55,6 +55,7 @@ export function openAccount(device: Device, { token, user }: Session, onExpired:
       archive.refresh();
     }
   });
+  const stopResumingUploads = sync.onSuccess(uploads.resume);
   const stopCatchingUp = connection.onChance(archive.catchUp);
   archive.catchUp();
 
@@ -77,17 +78,18 @@ export function openAccount(device: Device, { token, user }: Session, onExpired:
     async countUnsentWork(): Promise<number> {
       await caseBook.load();
       const { outbox, refused } = caseBook.state.getState();
-      return [
-        outbox,
-        refused,
-        drafts.state.getState().drafts,
-        uploads.state.getState().uploads,
-      ].flat().length;
+      const edits = [...outbox, ...refused];
+      const countedFileIds = new Set(fileIdsAddedBy(edits));
+      const otherUploads = uploads.state
+        .getState()
+        .uploads.filter(({ file }) => !countedFileIds.has(file.id));
+      return edits.length + otherUploads.length + drafts.state.getState().drafts.length;
     },
     close() {
       sync.stop();
       stopKeepingRecords();
       stopRefreshing();
+      stopResumingUploads();
       stopCatchingUp();
       offline.close();
       evidence.close();

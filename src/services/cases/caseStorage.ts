@@ -14,6 +14,8 @@ export interface QueuedEdit {
 export interface RefusedEdit {
   edit: Edit;
   reason: string;
+  /** Where a lost card stood in its column. */
+  position?: number;
 }
 
 export interface SyncMark {

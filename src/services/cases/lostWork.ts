@@ -22,7 +22,8 @@ function versionsOf(item?: CaseItem): CaseItem[] {
 
 function asRefusedAdd(item: CaseItem): RefusedEdit {
   const intent = adding(item.caseId, newItemSchema.parse(item));
-  return { edit: { ...intent, id: uuid(), madeAt: item.updatedAt }, reason: REASON };
+  const position = item.type === 'card' ? item.position : undefined;
+  return { edit: { ...intent, id: uuid(), madeAt: item.updatedAt }, reason: REASON, position };
 }
 
 /** Compares what the phone holds with everything that a restored server holds. */

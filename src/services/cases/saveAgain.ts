@@ -12,8 +12,10 @@ const rankOf = (edit: Edit) =>
 
 export function inOrderOfSaving(refused: RefusedEdit[]): RefusedEdit[] {
   return [...refused].sort(
-    ({ edit: first }, { edit: second }) =>
-      rankOf(first) - rankOf(second) || Date.parse(first.madeAt) - Date.parse(second.madeAt),
+    (first, second) =>
+      rankOf(first.edit) - rankOf(second.edit) ||
+      (first.position ?? 0) - (second.position ?? 0) ||
+      Date.parse(first.edit.madeAt) - Date.parse(second.edit.madeAt),
   );
 }
 

@@ -1,7 +1,8 @@
 import { ALREADY_DELETED } from '@lagan/domain/cases/decideAdd';
 import { editedItemId, type EditOf, type Intent } from '@lagan/domain/cases/edits';
-import { adding, overriding } from '@lagan/domain/cases/intents';
-import { changedFieldsSchema, type NewItem } from '@lagan/domain/cases/items';
+import { adding, moving, overriding } from '@lagan/domain/cases/intents';
+import { changedFieldsSchema, type CaseItem, type NewItem } from '@lagan/domain/cases/items';
+import { limits } from '@lagan/domain/limits';
 import { v5 as derivedUuid } from 'uuid';
 import type { CaseMap } from './caseMaps';
 import type { RefusedEdit } from './caseStorage';
@@ -25,28 +26,47 @@ function itemMadeFrom({ id, fields }: EditOf<'update'>, newTitle: string): NewIt
   return null;
 }
 
-/** A deleted item's id would be refused for ever. */
-function withUsableId({ id, item }: EditOf<'add'>, reason: string): NewItem {
-  if (reason !== ALREADY_DELETED) {
-    return item;
+/** A dossier item's id starts with its case's, so it and what refers to it change with the case. */
+function carriedOver(item: NewItem, fromCaseId: string): NewItem {
+  const renamed = (id: string) => id.replace(fromCaseId, successorOf(fromCaseId));
+  switch (item.type) {
+    case 'dossier':
+      return { ...item, id: renamed(item.id) };
+    case 'card':
+      return { ...item, id: renamed(item.id), refId: renamed(item.refId) };
+    case 'note':
+      return { ...item, dossierItemId: item.dossierItemId && renamed(item.dossierItemId) };
+    default:
+      return item;
   }
-  return { ...item, id: item.type === 'case' ? successorOf(item.id) : id };
 }
 
-function addingAgain(cases: CaseMap, caseId: string, item: NewItem, newTitle: string): Intent[] {
-  if (item.type === 'case') {
-    return [adding(item.id, item)];
+function writingOver(current: CaseItem, item: NewItem): Intent {
+  if (current.type === 'card' && item.type === 'card' && item.column) {
+    return moving(current, item.column, limits.cardsInColumn);
   }
-  if (hasCase(cases, caseId)) {
-    return [adding(caseId, item)];
+  const fields = changedFieldsSchema.safeParse(item).data;
+  return fields ? overriding(current, fields) : adding(current.caseId, item);
+}
+
+function savingInSuccessor(
+  cases: CaseMap,
+  caseId: string,
+  item: NewItem,
+  newTitle: string,
+): Intent[] {
+  const id = successorOf(caseId);
+  const carried = carriedOver(item, caseId);
+  if (hasCase(cases, id)) {
+    const current = cases.get(id)?.find(carried.id);
+    return [current ? writingOver(current, carried) : adding(id, carried)];
   }
-  // These hold no work of their own.
+  // These hold too little work of their own to start a case.
   if (item.type === 'dossier' || item.type === 'card') {
     return [];
   }
-  const id = successorOf(caseId);
   const newCase: NewItem = { type: 'case', id, title: newTitle, description: '', status: 'active' };
-  return hasCase(cases, id) ? [adding(id, item)] : [adding(id, newCase), adding(id, item)];
+  return [adding(id, newCase), adding(id, carried)];
 }
 
 /** How a refused edit's content could be saved now. Empty where there is no way. */
@@ -59,11 +79,22 @@ export function secondTry(
     return [];
   }
   const current = cases.get(edit.caseId)?.find(editedItemId(edit));
-  const fields =
-    edit.action === 'add' ? changedFieldsSchema.safeParse(edit.item).data : edit.fields;
-  if (current && fields) {
-    return [overriding(current, fields)];
+  if (current) {
+    return [
+      edit.action === 'add' ? writingOver(current, edit.item) : overriding(current, edit.fields),
+    ];
   }
-  const item = edit.action === 'add' ? withUsableId(edit, reason) : itemMadeFrom(edit, newTitle);
-  return item ? addingAgain(cases, edit.caseId, item, newTitle) : [];
+  const item = edit.action === 'add' ? edit.item : itemMadeFrom(edit, newTitle);
+  if (!item) {
+    return [];
+  }
+  // A deleted item's id would be refused for ever.
+  const needsNewId = reason === ALREADY_DELETED;
+  if (item.type === 'case') {
+    const id = needsNewId ? successorOf(item.id) : item.id;
+    return [adding(id, { ...item, id })];
+  }
+  return hasCase(cases, edit.caseId)
+    ? [adding(edit.caseId, { ...item, id: needsNewId ? edit.id : item.id })]
+    : savingInSuccessor(cases, edit.caseId, item, newTitle);
 }

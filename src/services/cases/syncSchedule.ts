@@ -54,6 +54,12 @@ export function startSyncing(book: CaseBook, connection: Connection) {
   return {
     state,
     now,
+    onSuccess: (listener: () => void) =>
+      state.subscribe(({ error }) => {
+        if (error === null) {
+          listener();
+        }
+      }),
     stop() {
       isStopped = true;
       clearTimeout(retryTimer);

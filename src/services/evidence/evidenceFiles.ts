@@ -16,7 +16,7 @@ interface EvidenceSources {
   uploads: UploadQueue;
   media: MediaCache;
   storage: Storage;
-  syncNow(): void;
+  syncNow(): Promise<void>;
 }
 
 function evidenceFor({ id: mediaFileId, kind: mediaKind }: StagedFile, caption: string) {
@@ -29,6 +29,8 @@ export function openEvidenceFiles({ caseBook, uploads, media, storage, syncNow }
   const cache = createEvidenceCache(media, storage);
   // Tidying must not meet a file whose row is about to be saved, nor a reader a file in mid-move.
   const inTurn = pLimit(1);
+  const justArrivedIds = new Set<string>();
+  const places = { uploads, media, cache, justArrivedIds };
 
   /** The row comes last, so that it never exists without its file. */
   async function add(caseId: string, file: StagedFile, caption: string): Promise<string> {
@@ -50,11 +52,12 @@ export function openEvidenceFiles({ caseBook, uploads, media, storage, syncNow }
 
   const stopOnArrival = uploads.onArrival(async upload => {
     if (isForEvidence(upload)) {
+      justArrivedIds.add(upload.file.id);
       await inTurn(async () => {
         await cache.keepOriginal(upload.file);
         await uploads.discard(upload.file.id);
       });
-      syncNow();
+      syncNow().then(() => justArrivedIds.delete(upload.file.id));
     }
   });
 
@@ -62,7 +65,7 @@ export function openEvidenceFiles({ caseBook, uploads, media, storage, syncNow }
     uploads.reconsider();
     if (confirmed !== before.confirmed || refused !== before.refused) {
       // What cannot be tidied now is tidied after the next sync.
-      inTurn(() => tidyFiles(caseBook.state.getState(), { uploads, media, cache })).catch(() => {});
+      inTurn(() => tidyFiles(caseBook.state.getState(), places)).catch(() => {});
     }
   });
 

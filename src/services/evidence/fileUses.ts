@@ -38,13 +38,14 @@ export const isForEvidence = (upload: Upload) => !('recordId' in upload.fields);
 /**
  * Evidence is addressed only as it is sent, because "Save again" may give it another case.
  * Its file waits while the server has no row for it, and while that row's deletion is pending.
+ * One that its row shows to have arrived is not sent again.
  */
 export function fieldsToSend({ confirmed, cases }: CaseBookState, upload: Upload) {
   if (!isForEvidence(upload)) {
     return upload.fields;
   }
   const evidence = findEvidenceOf(confirmed, upload.file.id);
-  return evidence && cases.get(evidence.caseId)?.find(evidence.id)
+  return evidence?.file === null && cases.get(evidence.caseId)?.find(evidence.id)
     ? { caseId: evidence.caseId, evidenceId: evidence.id }
     : null;
 }

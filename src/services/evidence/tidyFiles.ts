@@ -9,6 +9,8 @@ interface FilePlaces {
   uploads: UploadQueue;
   media: MediaCache;
   cache: EvidenceCache;
+  /** Files that the server has taken, though their rows here may not say so yet. */
+  justArrivedIds: ReadonlySet<string>;
 }
 
 export async function listQueuedFiles(uploads: UploadQueue): Promise<StagedFile[]> {
@@ -50,13 +52,27 @@ async function finishArrived(book: CaseBookState, { uploads, cache }: FilePlaces
 }
 
 /** After the server is restored from a backup, the cache may hold a file's only copy. */
-async function requeueLost(book: CaseBookState, { uploads, media }: FilePlaces) {
-  const lostIds = fileIdsAddedBy(book.refused).filter(id => !findEvidenceOf(book.confirmed, id));
+async function requeueLost(book: CaseBookState, places: FilePlaces) {
+  const { uploads, media, cache, justArrivedIds } = places;
+  const lostIds: string[] = [];
+  await forEachPaced(await cache.listIds(), fileId => {
+    if (!findEvidenceOf(book.confirmed, fileId)?.file && !justArrivedIds.has(fileId)) {
+      lostIds.push(fileId);
+    }
+  });
   for (const fileId of lostIds) {
     const file = await media.describeFullCopy(fileId);
     if (file) {
-      await uploads.add([{ file, fields: {} }]);
-      await media.restage(file);
+      await uploads.add([{ file, fields: {} }], () => media.restage(file));
+    }
+  }
+}
+
+/** A file that was refused because the server had lost its row waits for that row again. */
+async function retryRowless(book: CaseBookState, { uploads }: FilePlaces) {
+  for (const { id } of await listQueuedFiles(uploads)) {
+    if (!findEvidenceOf(book.confirmed, id)) {
+      await uploads.retry(id);
     }
   }
 }
@@ -66,4 +82,5 @@ export async function tidyFiles(book: CaseBookState, places: FilePlaces) {
   await deleteUnused(book, places);
   await finishArrived(book, places);
   await requeueLost(book, places);
+  await retryRowless(book, places);
 }

@@ -76,10 +76,11 @@ export function createUploadList(storage: Storage, files: FileStore) {
     restore: () => oneAtATime(restoreOnce),
     stage: (picked: PickedFile, wanted: MediaKind[]) => change(() => staged.stage(picked, wanted)),
 
-    add: (uploads: NewUpload[]) =>
+    add: (uploads: NewUpload[], moveFilesIn?: () => Promise<void>) =>
       change(async () => {
         const added = uploads.filter(({ file }) => !find(file.id));
         await saved.append(added);
+        await moveFilesIn?.();
         state.setState({ uploads: [...all(), ...added.map(each => ({ ...each, ...waiting }))] });
       }),
 

@@ -22,11 +22,16 @@ export interface UploadQueue {
   /** Refuses a wrong or oversized file. One that is never added is deleted at the next launch. */
   stage(picked: PickedFile, wanted: MediaKind[]): Promise<StagedFile>;
   uriOf(file: StagedFile): Promise<string>;
-  /** Resolves once the uploads are stored. */
-  add(uploads: NewUpload[]): Promise<void>;
+  /**
+   * Resolves once the uploads are stored. Files that are not staged yet come by `moveFilesIn`, which
+   * runs once a kill could no longer lose them, and before they are sent.
+   */
+  add(uploads: NewUpload[], moveFilesIn?: () => Promise<void>): Promise<void>;
   /** Cancels and deletes a staged, waiting, running or failed upload. */
   discard(id: string): Promise<void>;
   retry(id: string): Promise<void>;
+  /** Tries again each upload that failed through no fault of its file. */
+  resume(): Promise<void>;
   /** Call it when `fieldsToSend` may answer differently. */
   reconsider(): void;
   /** The file stays on the phone until the listener has finished. */
@@ -114,8 +119,8 @@ export function createUploadQueue(sources: QueueSources): UploadQueue {
     load: list.restore,
     stage: list.stage,
     uriOf: file => files.uriOf(stagedPathOf(file)),
-    async add(uploads) {
-      await list.add(uploads);
+    async add(uploads, moveFilesIn) {
+      await list.add(uploads, moveFilesIn);
       sendNext();
     },
     async discard(id) {
@@ -130,6 +135,7 @@ export function createUploadQueue(sources: QueueSources): UploadQueue {
         sendNext();
       }
     },
+    resume,
     reconsider() {
       if (running && !fieldsToSend(running.upload)) {
         running.controller.abort();
