@@ -43,10 +43,38 @@ describePostgresApi('search ranking', getApi => {
   const curator = archiveClient(getApi, 'curator');
   const researcher = archiveClient(getApi, 'researcher');
 
-  test.each(['atocah', 'senora de atohca'])('the typo in "%s" is forgiven', async q => {
+  test.each([
+    'atocah',
+    'senora de atohca',
+    'nuestrasenora',
+    'senor ade atocha',
+    'nuestra senora galleon',
+  ])('the typo in "%s" is forgiven', async q => {
     await curator.addTitles(['Nuestra Señora de Atocha', 'Vasa']);
 
     expect(await researcher.listTitles({ q })).toEqual(['Nuestra Señora de Atocha']);
+  });
+
+  test('a typo is forgiven in a title that was changed', async () => {
+    await curator.addTitles(['Bismark']);
+    const record = await curator.add({ title: 'Battleship' });
+    await curator.put(record, { title: 'Bismarck' });
+
+    expect(await researcher.listTitles({ q: 'bismark' })).toEqual(['Bismark', 'Bismarck']);
+  });
+
+  test('a typo does not find a draft', async () => {
+    await curator.add({ title: 'Bismarck', status: 'draft' });
+
+    expect(await researcher.listTitles({ q: 'bismark' })).toEqual([]);
+  });
+
+  test('a mistyped name leaves out ships that share only its common words', async () => {
+    await curator.addTitles(['Nuestra Señora de Atocha', 'Nuestra Señora de la Luz']);
+
+    expect(await researcher.listTitles({ q: 'nuestra senora de atohca' })).toEqual([
+      'Nuestra Señora de Atocha',
+    ]);
   });
 
   test('the exact title comes first, then those that start with it, hold it and resemble it', async () => {

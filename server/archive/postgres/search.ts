@@ -2,9 +2,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../db/Database';
 import type { RecordFilter, StoredSummary } from '../RecordStore';
 import { firstSummaries, selectSummaries, type SummaryQuery } from './listing';
-
-// Low enough for two swapped letters: "atocah" finds "Atocha".
-const forgiveTypos = sql`set local pg_trgm.word_similarity_threshold = 0.4`;
+import { withSimilarTitle, withSimilarWords } from './typos';
 
 function escapeWildcards(text: string): string {
   return text.replace(/[\\%_]/g, '\\$&');
@@ -32,8 +30,7 @@ function kindsOfMatch(records: SummaryQuery, folded: string) {
       .where('foldedTitle', 'like', anywhere)
       .where('foldedTitle', 'not like', atStart)
       .orderBy(titleLength),
-    similar: records
-      .where(sql<boolean>`${folded} <% folded_title`)
+    others: records
       .where('foldedTitle', 'not like', anywhere)
       .orderBy(sql`word_similarity(${folded}, folded_title)`, 'desc')
       .orderBy(titleLength),
@@ -55,12 +52,15 @@ export function searchSummaries(
       found.push(...(await firstSummaries(matches.containing, limit - found.length)));
     }
 
-    // Looking for typos is the slow part, and a phrase that was found as typed has none.
+    // A phrase that was found as typed holds no typo.
     // One mistyped word, though, is often another ship's name: "Bismark".
     const mayHoldTypo = found.length === 0 || isOneWord(folded);
     if (found.length < limit && mayHoldTypo) {
-      await forgiveTypos.execute(transaction);
-      found.push(...(await firstSummaries(matches.similar, limit - found.length)));
+      const similar = await withSimilarWords(transaction, matches.others, folded);
+      found.push(...(await firstSummaries(similar, limit - found.length)));
+    }
+    if (found.length === 0) {
+      return firstSummaries(await withSimilarTitle(transaction, matches.others, folded), limit);
     }
     return found;
   });
