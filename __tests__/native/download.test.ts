@@ -5,8 +5,9 @@ import {
   type DownloadFileOptionsT,
   type DownloadResultT,
 } from '@dr.pogodin/react-native-fs';
-import type { TransferRequest } from '../../src/device/Transfers';
+import { PhoneFullError, type TransferRequest } from '../../src/device/Transfers';
 import { createTransfers } from '../../src/native/transfers';
+import { STALL_TIMEOUT_MS } from '../../src/services/api/MediaApi';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   DocumentDirectoryPath: '/documents',
@@ -95,6 +96,25 @@ test('rejects when the connection breaks', async () => {
 
   await expect(download()).rejects.toThrow('Connection reset');
 });
+
+test.each([
+  { code: 'RNFS', message: 'write failed: ENOSPC (No space left on device)' },
+  { code: 'NSPOSIXErrorDomain:28', message: 'No queda espacio en el dispositivo' },
+  { code: 'NSCocoaErrorDomain:640', message: 'No hay suficiente espacio' },
+])('takes $code "$message" for a full phone', async failure => {
+  nextJob(() => Promise.reject(failure));
+
+  await expect(download()).rejects.toBeInstanceOf(PhoneFullError);
+});
+
+test.each(['connectionTimeout', 'readTimeout'] as const)(
+  "the library's %s outlasts the app's own patience",
+  async option => {
+    download();
+
+    expect((await nextJob())[option]).toBeGreaterThan(STALL_TIMEOUT_MS);
+  },
+);
 
 test('rejects when the library only offers to resume, and never settles', async () => {
   const response = download();

@@ -11,6 +11,9 @@ export interface UploadRequest extends TransferRequest {
   fields: Record<string, string>;
 }
 
+/** A download rejects with this when there is no room for its file. */
+export class PhoneFullError extends Error {}
+
 /** Both resolve for every status, and reject when aborted or cut off. Neither notices a stall. */
 export interface Transfers {
   /** Posts a multipart form: the fields, and then the part `file`. */

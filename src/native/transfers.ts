@@ -1,10 +1,24 @@
 import { downloadFile, stopDownload } from '@dr.pogodin/react-native-fs';
 import type { HttpResponse } from '../device/Http';
-import type { TransferRequest, Transfers, UploadRequest } from '../device/Transfers';
+import {
+  PhoneFullError,
+  type TransferRequest,
+  type Transfers,
+  type UploadRequest,
+} from '../device/Transfers';
 import { absolutePathOf, fileUriOf, makeParentFolder } from './filePaths';
 
 // Android would otherwise report after every 8 KB.
 const PROGRESS_INTERVAL_MS = 200;
+// The library would give up after 5 to 15 seconds of silence, long before the app does.
+const LIBRARY_TIMEOUT_MS = 120_000;
+
+const iosOutOfSpaceCodes = ['NSPOSIXErrorDomain:28', 'NSCocoaErrorDomain:640'];
+
+/** Android names the cause only in the message, which on iOS is in the user's language. */
+function isOutOfSpace({ code, message }: { code: string; message: string }): boolean {
+  return iosOutOfSpaceCodes.includes(code) || /ENOSPC/.test(message);
+}
 
 /** The total is -1 when the server does not state it. */
 function fractionOf(bytes: number, total: number): number {
@@ -54,6 +68,8 @@ async function download(url: string, request: TransferRequest): Promise<{ status
       headers,
       // A copy in the system's cache would outlive a sign-out.
       cacheable: false,
+      connectionTimeout: LIBRARY_TIMEOUT_MS,
+      readTimeout: LIBRARY_TIMEOUT_MS,
       progressInterval: PROGRESS_INTERVAL_MS,
       begin: () => onProgress(0),
       progress: ({ bytesWritten, contentLength }) =>
@@ -68,7 +84,10 @@ async function download(url: string, request: TransferRequest): Promise<{ status
     }
 
     signal.addEventListener('abort', stop);
-    promise.then(({ statusCode }) => resolve({ status: statusCode }), reject);
+    promise.then(
+      ({ statusCode }) => resolve({ status: statusCode }),
+      error => reject(isOutOfSpace(error) ? new PhoneFullError() : error),
+    );
   });
 }
 

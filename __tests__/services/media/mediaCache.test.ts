@@ -1,5 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 import { sampleGlb } from '../../../dev/samples/sampleGlb';
+import { PhoneFullError } from '../../../src/device/Transfers';
 import { DOWNLOADS_AT_ONCE, type MediaRequest } from '../../../src/services/media/mediaCache';
 import type { StagedFile } from '../../../src/services/media/uploadQueue';
 import { openCuratorsPhone, type CuratorsPhone } from './curatorsPhone';
@@ -86,6 +87,12 @@ test('a file never seen is unreachable offline', async () => {
   phone.goOffline();
 
   await expect(phone.account.media.uriOf(image)).rejects.toMatchObject({ kind: 'unreachable' });
+});
+
+test('a download that finds the phone full is not blamed on the connection', async () => {
+  download.mockRejectedValue(new PhoneFullError());
+
+  await expect(phone.account.media.uriOf(image)).rejects.toBeInstanceOf(PhoneFullError);
 });
 
 test.each([404, 500, 'lost-reply'] as const)(

@@ -1,6 +1,11 @@
 import { mediaFileSchema } from '@lagan/domain/media';
 import type { z } from 'zod';
-import type { TransferRequest, Transfers, UploadRequest } from '../../device/Transfers';
+import {
+  PhoneFullError,
+  type TransferRequest,
+  type Transfers,
+  type UploadRequest,
+} from '../../device/Transfers';
 import { parseJson } from '../json';
 import { ApiError } from './ApiError';
 import { addressTo, requireSuccess, type Bearer } from './protocol';
@@ -11,7 +16,7 @@ export const STALL_TIMEOUT_MS = 60_000;
 type Controls = Pick<TransferRequest, 'signal' | 'onProgress'>;
 type Unaddressed<Request> = Omit<Request, 'path' | 'headers'>;
 
-/** Every failure is an `ApiError`. */
+/** Every failure is an `ApiError` or a `PhoneFullError`. */
 export interface MediaApi {
   postFile<Answer>(
     path: string,
@@ -46,7 +51,10 @@ async function unlessStalled<Answer>(
   }
   try {
     return await transfer({ signal: controller.signal, onProgress: noteProgress });
-  } catch {
+  } catch (error) {
+    if (error instanceof PhoneFullError) {
+      throw error;
+    }
     const hasStalled = controller.signal.aborted && !signal.aborted;
     throw new ApiError(hasStalled ? 'timedOut' : 'unreachable');
   } finally {
