@@ -118,6 +118,13 @@ test('a photo whose row and file are both unsent counts once', async () => {
   expect(await phone.account.countUnsentWork()).toBe(1);
 });
 
+test('an upload queue that cannot be read is not counted as empty', async () => {
+  jest.spyOn(phone.files, 'list').mockRejectedValue(new Error('The disk is busy.'));
+  await phone.restart();
+
+  await expect(phone.account.countUnsentWork()).rejects.toThrow('The disk is busy.');
+});
+
 test('an upload whose receipt was lost ends at the next sync', async () => {
   const { upload } = phone.device.transfers;
   jest.spyOn(phone.device.transfers, 'upload').mockImplementationOnce(async request => {

@@ -10,7 +10,7 @@ const halfTheLimit = overTheLimit.subarray(0, limits.mediaCacheBytes / 2);
 async function openFullCache() {
   const files = createMemoryFiles();
   const storage = createMemoryStorage();
-  const reopen = () => openCachedFiles(files, storage);
+  const reopen = () => openCachedFiles(files, storage, async () => new Set(['kept']));
 
   function add(cache: CachedFiles, name: string, bytes = halfTheLimit) {
     files.contents.set('downloaded', bytes);
@@ -53,4 +53,12 @@ test('the file just added stays, even if it passes the limit by itself', async (
   await add(cache, 'huge', overTheLimit);
 
   expect(paths()).toEqual(['media/huge']);
+});
+
+test('a file that is kept offline pushes out no other', async () => {
+  const { cache, add, paths } = await openFullCache();
+
+  await add(cache, 'kept.glb');
+
+  expect(paths()).toEqual(['media/first', 'media/second', 'media/kept.glb']);
 });

@@ -15,6 +15,7 @@ import { createRegisterImports } from '../imports/registerImports';
 import { createMediaCache } from '../media/mediaCache';
 import { createUploadQueue } from '../media/uploadQueue';
 import { createKeptCases } from '../offline/keptCases';
+import { keptMediaIds } from '../offline/keptMediaIds';
 import { keepCasesOffline } from '../offline/offlineCases';
 import { createPinIndex } from '../pins/pinIndex';
 import { openAccountSpace } from './accountSpace';
@@ -32,11 +33,16 @@ export function openAccount(device: Device, { token, user }: Session, onExpired:
   const api = createApi(device.http, { token, onExpired });
   const patientApi = createApi(device.http, { token, onExpired }, BACKGROUND_TIMEOUT_MS);
   const mediaApi = createMediaApi(transfers, { token, onExpired });
+  const caseBook = createCaseBook({ api: patientApi, storage, now: () => new Date() });
   const kept = createKeptCases(storage);
-  const media = createMediaCache({ mediaApi, storage, files, keptMediaIds: kept.mediaIds });
+  const media = createMediaCache({
+    mediaApi,
+    storage,
+    files,
+    keptMediaIds: () => keptMediaIds(kept, caseBook),
+  });
   const archive = createArchive({ api, storage, media });
   const pins = createPinIndex({ api: patientApi, files });
-  const caseBook = createCaseBook({ api: patientApi, storage, now: () => new Date() });
   const uploads = createUploadQueue({
     mediaApi,
     storage,
@@ -77,6 +83,7 @@ export function openAccount(device: Device, { token, user }: Session, onExpired:
     /** How many things would be lost by erasing the account from this phone now. */
     async countUnsentWork(): Promise<number> {
       await caseBook.load();
+      await uploads.load();
       const { outbox, refused } = caseBook.state.getState();
       const edits = [...outbox, ...refused];
       const countedFileIds = new Set(fileIdsAddedBy(edits));

@@ -4,6 +4,7 @@ import { limits } from '@lagan/domain/limits';
 import { inBatches } from '@lagan/domain/lists';
 import type { Api } from '../api/Api';
 import { refusalIn } from '../api/ApiError';
+import { tryEach } from '../api/tryEach';
 import type { StoredQueries } from './storedQueries';
 
 /** Null stands for a record that has been withdrawn, so that this is known offline too. */
@@ -70,21 +71,18 @@ export function createRecordCopies(queries: StoredQueries, { api, media }: CopyS
     const available = await availableAmong(
       copies.flatMap(([id, copy]) => [id, ...idsShownBy(copy)]),
     );
-    for (const [id, copy] of copies) {
+    const outdated = copies.filter(([id, copy]) => {
       const isBack = copy === null && available.has(id);
-      if (isBack || idsShownBy(copy).some(shownId => !available.has(shownId))) {
-        await renew(id);
-      }
-    }
+      return isBack || idsShownBy(copy).some(shownId => !available.has(shownId));
+    });
+    await tryEach(outdated, ([id]) => renew(id));
   }
 
-  /** Fetches those of the records that have no copy yet. */
+  /** Fetches those of the records that have no copy yet. One that fails waits for the next call. */
   async function keep(ids: string[]) {
     const missingIds = new Set(ids);
     (await queries.storedKeys('record')).forEach(([, id]) => missingIds.delete(id));
-    for (const id of missingIds) {
-      await renew(id);
-    }
+    await tryEach([...missingIds], renew);
   }
 
   return { keep, renew, readAll, fetchNewest, followWithdrawals };

@@ -1,5 +1,5 @@
-import pLimit from 'p-limit';
 import type { Unsubscribe } from '../../device/sensors';
+import { withoutOverlap } from '../withoutOverlap';
 import type { CaseBook } from './caseBook';
 
 /** After each sync, fetches the dossier records that this phone has never shown. */
@@ -7,12 +7,16 @@ export function keepDossierRecords(
   book: CaseBook,
   copies: { keep(recordIds: string[]): Promise<void> },
 ): Unsubscribe {
-  const inTurn = pLimit(1);
-  return book.state.subscribe(({ mark, cases }, before) => {
+  const fetchMissing = withoutOverlap(() => {
+    const cases = [...book.state.getState().cases.values()];
+    const dossierItems = cases.flatMap(contents => contents.allOf('dossier'));
+    return copies.keep(dossierItems.map(item => item.recordId));
+  });
+
+  return book.state.subscribe(({ mark }, before) => {
     if (before.isLoaded && mark !== before.mark) {
-      const dossierItems = [...cases.values()].flatMap(contents => contents.allOf('dossier'));
       // What cannot be fetched now is fetched after the next sync.
-      inTurn(() => copies.keep(dossierItems.map(item => item.recordId))).catch(() => {});
+      fetchMissing().catch(() => {});
     }
   });
 }

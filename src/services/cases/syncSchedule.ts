@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { Connection } from '../connection';
+import { withoutOverlap } from '../withoutOverlap';
 import type { CaseBook } from './caseBook';
 
 const FIRST_RETRY_MS = 2_000;
@@ -8,14 +9,12 @@ const LONGEST_RETRY_MS = 120_000;
 /** Syncs at once, after each edit and at each fresh chance, and backs off while that fails. */
 export function startSyncing(book: CaseBook, connection: Connection) {
   const state = createStore<{ error: unknown }>(() => ({ error: null }));
-  let latest = Promise.resolve();
-  let isQueued = false;
+  const now = withoutOverlap(attempt);
   let isStopped = false;
   let retryDelay = FIRST_RETRY_MS;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  async function attempt() {
-    isQueued = false;
+  async function attempt(): Promise<void> {
     clearTimeout(retryTimer);
     if (isStopped) {
       return;
@@ -32,15 +31,6 @@ export function startSyncing(book: CaseBook, connection: Connection) {
         retryDelay = Math.min(retryDelay * 2, LONGEST_RETRY_MS);
       }
     }
-  }
-
-  /** A sync under way may have missed the newest edit, so one more can wait behind it. */
-  function now(): Promise<void> {
-    if (!isQueued) {
-      isQueued = true;
-      latest = latest.then(attempt);
-    }
-    return latest;
   }
 
   const stopOnChance = connection.onChance(now);

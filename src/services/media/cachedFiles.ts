@@ -95,7 +95,7 @@ export async function openCachedFiles(
       const sizeBytes = await files.sizeOf(from);
       const keptIds = await keptMediaIds();
       await files.move(from, pathOf(name));
-      const evicted = namesToEvict(sizeBytes, keptIds);
+      const evicted = namesToEvict(keptIds.has(mediaIdIn(name)) ? 0 : sizeBytes, keptIds);
       noteUse({ name, sizeBytes });
       await remove(evicted);
       return files.uriOf(pathOf(name));

@@ -2,6 +2,7 @@ import type { ArchiveRecord } from '@lagan/domain/archive/record';
 import type { CaseContents } from '@lagan/domain/cases/CaseContents';
 import type { Evidence } from '@lagan/domain/cases/items';
 import type { MediaKind, MediaSize } from '@lagan/domain/media';
+import { tryEach } from '../api/tryEach';
 import type { MediaCache } from '../media/mediaCache';
 
 export interface CaseFileSources {
@@ -28,14 +29,14 @@ export function uploadedEvidenceIn(contents: CaseContents): Evidence[] {
 export async function listCaseFiles(
   contents: CaseContents,
   { copies, evidence, media }: CaseFileSources,
-): Promise<CaseFile[]> {
+): Promise<{ files: CaseFile[]; errors: unknown[] }> {
   const files = uploadedEvidenceIn(contents).flatMap(item =>
     sizesOf(item.mediaKind).map(size => ({
       mediaId: item.mediaFileId,
       download: () => evidence.uriOf(item, size),
     })),
   );
-  for (const { recordId } of contents.allOf('dossier')) {
+  const errors = await tryEach(contents.allOf('dossier'), async ({ recordId }) => {
     const { images = [], model = null } = (await copies.renew(recordId)) ?? {};
     for (const { id, kind, mime } of model ? [...images, model] : images) {
       files.push(
@@ -45,6 +46,6 @@ export async function listCaseFiles(
         })),
       );
     }
-  }
-  return files;
+  });
+  return { files, errors };
 }

@@ -7,7 +7,7 @@ const PREFIX = 'offline/';
 
 export interface KeptCase {
   caseId: string;
-  /** What the media cache must not evict. */
+  /** The case's files, as they were last listed. */
   mediaIds: string[];
   /** The dossier items and evidence whose files are all on the phone. */
   downloadedItemIds: string[];
@@ -41,7 +41,6 @@ export function createKeptCases(storage: Storage) {
     state,
     find,
     all: () => inTurn(async cases => cases),
-    mediaIds: () => inTurn(async cases => new Set(cases.flatMap(kept => kept.mediaIds))),
 
     keep: (caseId: string) =>
       inTurn(cases => store(cases, { caseId, mediaIds: [], downloadedItemIds: [] })),

@@ -1,7 +1,8 @@
 import type { CaseContents } from '@lagan/domain/cases/CaseContents';
-import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
+import { tryEach } from '../api/tryEach';
 import type { CaseBook } from '../cases/caseBook';
+import { withoutOverlap } from '../withoutOverlap';
 import { listCaseFiles, uploadedEvidenceIn, type CaseFileSources } from './caseFiles';
 import type { KeptCase, KeptCases } from './keptCases';
 
@@ -27,26 +28,31 @@ export function keepCasesOffline(
 ) {
   const { caseBook, kept } = sources;
   const downloads = createStore<Record<string, Download | undefined>>(() => ({}));
-  const oneAtATime = pLimit(1);
 
-  async function download(caseId: string, contents: CaseContents) {
-    const files = await listCaseFiles(contents, sources);
-    const mediaIds = [...new Set(files.map(file => file.mediaId))];
-    await kept.update(caseId, { mediaIds });
+  async function download({ caseId, mediaIds }: KeptCase, contents: CaseContents) {
+    const { files, errors: recordErrors } = await listCaseFiles(contents, sources);
+    const listedIds = files.map(file => file.mediaId);
+    // A record that could not be fetched may have files here already.
+    const earlierIds = recordErrors.length > 0 ? mediaIds : [];
+    await kept.update(caseId, { mediaIds: [...new Set([...earlierIds, ...listedIds])] });
 
-    // One file that cannot be had must not keep the rest ashore.
-    const errors: unknown[] = [];
-    for (const [index, file] of files.entries()) {
-      if (!kept.find(caseId)) {
-        return;
+    // A case that is released and kept again meanwhile gets a new entry, and a download of its own.
+    const entry = kept.find(caseId);
+    const isStillWanted = () => entry !== undefined && kept.find(caseId) === entry;
+
+    const fileErrors = await tryEach(files, async (file, index) => {
+      if (isStillWanted()) {
+        downloads.setState({ [caseId]: { progress: index / files.length } });
+        await file.download();
       }
-      downloads.setState({ [caseId]: { progress: index / files.length } });
-      await file.download().catch(error => errors.push(error));
-    }
+    });
+    const errors = [...recordErrors, ...fileErrors];
     if (errors.length > 0) {
       throw errors[0];
     }
-    await kept.update(caseId, { mediaIds, downloadedItemIds: itemsWithFiles(contents) });
+    if (isStillWanted()) {
+      await kept.update(caseId, { downloadedItemIds: itemsWithFiles(contents) });
+    }
   }
 
   async function completeEach() {
@@ -58,19 +64,15 @@ export function keepCasesOffline(
         await kept.release(caseId);
       } else if (!isWhole(keptCase, contents)) {
         downloads.setState({ [caseId]: { progress: 0 } });
-        await download(caseId, contents).catch(error =>
+        await download(keptCase, contents).catch(error =>
           downloads.setState({ [caseId]: { progress: 0, error } }),
         );
       }
     }
   }
 
-  function catchUp() {
-    if (oneAtATime.pendingCount === 0) {
-      // Storage that fails now is tried again after the next sync.
-      oneAtATime(completeEach).catch(() => {});
-    }
-  }
+  // Storage that fails now is tried again after the next sync.
+  const catchUp = withoutOverlap(() => completeEach().catch(() => {}));
 
   catchUp();
   return {
