@@ -1,5 +1,5 @@
 import { importFieldSchema, type ImportMapping } from '@lagan/domain/imports';
-import { readCoordinate } from '@lagan/domain/positions';
+import { readCoordinate } from '@lagan/domain/readPositions';
 import { excerptOf } from '@lagan/domain/text';
 import { readYear } from '@lagan/domain/years';
 import { couldMeanFlag, isCoordinatePart, rankAmong } from './headers';

@@ -1,10 +1,5 @@
-import {
-  readCoordinate,
-  readPosition,
-  splitPosition,
-  type Axis,
-  type Position,
-} from '@lagan/domain/positions';
+import type { Axis, Position } from '@lagan/domain/positions';
+import { readCoordinate, readPosition, splitPosition } from '@lagan/domain/readPositions';
 import { unreadable, type Reading } from '@lagan/domain/reading';
 import { excerptOf } from '@lagan/domain/text';
 import { soleWordAmong } from './headers';

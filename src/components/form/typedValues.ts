@@ -1,5 +1,6 @@
 import { readNumber } from '@lagan/domain/numbers';
-import { readCoordinate, readPositions, type Position } from '@lagan/domain/positions';
+import type { Position } from '@lagan/domain/positions';
+import { readCoordinate, readPositions } from '@lagan/domain/readPositions';
 import { readAs, type Reading } from '@lagan/domain/reading';
 import { formatYear, readYear } from '@lagan/domain/years';
 import { z } from 'zod';

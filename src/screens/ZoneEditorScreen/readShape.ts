@@ -2,7 +2,8 @@ import { zoneProblem } from '@lagan/domain/geometry/polygonSchema';
 import { zoneAreaKm2 } from '@lagan/domain/geometry/zoneArea';
 import { zoneRing } from '@lagan/domain/geometry/zoneRing';
 import { limits } from '@lagan/domain/limits';
-import { readPositions, type Position } from '@lagan/domain/positions';
+import type { Position } from '@lagan/domain/positions';
+import { readPositions } from '@lagan/domain/readPositions';
 
 export interface Shape {
   vertices: Position[];
