@@ -1,3 +1,4 @@
+import { inBatches } from '@lagan/domain/lists';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Storage } from '../device/storage';
 
@@ -5,27 +6,21 @@ import type { Storage } from '../device/storage';
 const store = createAsyncStorage('lagan');
 
 // SQLite on older Android versions refuses a query that names more keys.
-const keysPerQuery = 999;
-
-function inBatches(keys: string[]): string[][] {
-  const batches = [];
-  for (let start = 0; start < keys.length; start += keysPerQuery) {
-    batches.push(keys.slice(start, start + keysPerQuery));
-  }
-  return batches;
-}
+const KEYS_PER_QUERY = 999;
 
 export const storage: Storage = {
   getAllKeys: () => store.getAllKeys(),
 
   async getMany(keys) {
-    const batches = await Promise.all(inBatches(keys).map(batch => store.getMany(batch)));
+    const batches = await Promise.all(
+      inBatches(keys, KEYS_PER_QUERY).map(batch => store.getMany(batch)),
+    );
     return Object.assign({}, ...batches);
   },
 
   setMany: entries => store.setMany(entries),
 
   async removeMany(keys) {
-    await Promise.all(inBatches(keys).map(batch => store.removeMany(batch)));
+    await Promise.all(inBatches(keys, KEYS_PER_QUERY).map(batch => store.removeMany(batch)));
   },
 };

@@ -2,7 +2,7 @@ import type { Storage } from '../device/storage';
 
 const SEEN_KEY = 'guideSeen';
 
-// If storage fails, the worst outcome is one more showing of the guide.
+// While storage fails, the guide shows before each sign-in. That costs one tap on Skip.
 export async function hasSeenGuide(storage: Storage): Promise<boolean> {
   const stored = await storage.getMany([SEEN_KEY]).catch(() => null);
   return Boolean(stored?.[SEEN_KEY]);
