@@ -23,7 +23,7 @@ function summaryFor(reader: Reader, { wreck, ...common }: StoredSummary) {
 }
 
 /** Leaves out what the reader may not see. */
-export function showSummaries(
+export async function showSummaries(
   backend: Backend,
   summaries: StoredSummary[],
   reader: Reader,
@@ -31,7 +31,7 @@ export function showSummaries(
   const readable = summaries
     .filter(summary => mayRead(reader, summary))
     .map(summary => summaryFor(reader, summary));
-  return withMediaMarks(backend, readable);
+  return readable.length === 0 ? [] : withMediaMarks(backend, readable);
 }
 
 /** Keeps the order of the ids. */

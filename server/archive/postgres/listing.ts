@@ -41,7 +41,10 @@ export function firstSummaries(query: SummaryQuery, limit: number): Promise<Stor
   return allSummaries(query.limit(limit));
 }
 
-export function listByIds(database: Database, ids: number[]): Promise<StoredSummary[]> {
+export async function listByIds(database: Database, ids: number[]): Promise<StoredSummary[]> {
+  if (ids.length === 0) {
+    return [];
+  }
   return allSummaries(
     selectSummaries(database, { status: 'any' }).where(sql<boolean>`id = any(${ids})`),
   );

@@ -37,31 +37,36 @@ function kindsOfMatch(records: SummaryQuery, folded: string) {
   };
 }
 
-export function searchSummaries(
+function similarTitles(database: Database, filter: RecordFilter, folded: string, limit: number) {
+  return database.transaction().execute(async transaction => {
+    const { others } = kindsOfMatch(selectSummaries(transaction, filter), folded);
+    return firstSummaries(await withSimilarTitle(transaction, others, folded), limit);
+  });
+}
+
+export async function searchSummaries(
   database: Database,
   filter: RecordFilter,
   text: string,
   limit: number,
 ): Promise<StoredSummary[]> {
-  return database.transaction().execute(async transaction => {
-    const folded = await fold(transaction, text);
-    const matches = kindsOfMatch(selectSummaries(transaction, filter), folded);
+  const folded = await fold(database, text);
+  const matches = kindsOfMatch(selectSummaries(database, filter), folded);
 
-    const found = await firstSummaries(matches.starting, limit);
-    if (found.length < limit) {
-      found.push(...(await firstSummaries(matches.containing, limit - found.length)));
-    }
+  const found = await firstSummaries(matches.starting, limit);
+  if (found.length < limit) {
+    found.push(...(await firstSummaries(matches.containing, limit - found.length)));
+  }
 
-    // A phrase that was found as typed holds no typo.
-    // One mistyped word, though, is often another ship's name: "Bismark".
-    const mayHoldTypo = found.length === 0 || isOneWord(folded);
-    if (found.length < limit && mayHoldTypo) {
-      const similar = await withSimilarWords(transaction, matches.others, folded);
-      found.push(...(await firstSummaries(similar, limit - found.length)));
-    }
-    if (found.length === 0) {
-      return firstSummaries(await withSimilarTitle(transaction, matches.others, folded), limit);
-    }
-    return found;
-  });
+  // A phrase that was found as typed holds no typo.
+  // One mistyped word, though, is often another ship's name: "Bismark".
+  const mayHoldTypo = found.length === 0 || isOneWord(folded);
+  if (found.length < limit && mayHoldTypo) {
+    const similar = await withSimilarWords(database, matches.others, folded);
+    found.push(...(await firstSummaries(similar, limit - found.length)));
+  }
+  if (found.length === 0) {
+    return similarTitles(database, filter, folded, limit);
+  }
+  return found;
 }
