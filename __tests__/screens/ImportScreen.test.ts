@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { choose, fillIn, openTab, tap, tick } from '../support/actions';
+import { holdBack } from '../support/holdBack';
 import { FIRST_ID, openEditor } from './RecordEditorScreen/editor';
 
 const register = [
@@ -8,7 +9,7 @@ const register = [
   'A2,Juliana,54.4,-8.57,long ago,30',
 ].join('\n');
 
-async function pick(contents: string | Buffer = register) {
+async function pick(contents = register) {
   const editor = await openEditor();
   await tap('Import wrecks');
   editor.phone.offerFiles([{ name: 'Armada.csv', bytes: Buffer.from(contents) }]);
@@ -110,4 +111,34 @@ test('a discarded preview leaves the list', async () => {
   await tap('Discard');
 
   expect(await screen.findByText('No imports yet')).toBeOnTheScreen();
+});
+
+test('an upload that ends while a form is open leaves the form open', async () => {
+  const { phone } = await openEditor();
+  await tap('Import wrecks');
+  phone.offerFiles([{ name: 'Armada.csv', bytes: Buffer.from(register) }]);
+  const finishUpload = holdBack(phone.device.transfers, 'upload');
+  await tap('Choose a file');
+  await screen.findByText('Uploading');
+  await openTab('Research');
+  await tap('New case');
+  await fillIn({ Title: 'Armada losses' });
+
+  finishUpload();
+  await waitFor(() =>
+    expect(screen.queryAllByText('Uploading', { includeHiddenElements: true }).length).toBe(0),
+  );
+
+  await tap('Save');
+  expect(await screen.findByRole('button', { name: 'Armada losses' })).toBeOnTheScreen();
+});
+
+test('a list of imports that could not be reloaded says so', async () => {
+  const { api } = await pick();
+  api.failWith(500);
+
+  await tap('Back');
+  await screen.findByRole('button', { name: 'Choose a file' });
+
+  expect(await screen.findByText(/Something went wrong on our side/)).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { sampleGlb } from '../../dev/samples/sampleGlb';
 import { openTab, tap } from '../support/actions';
 import { openAs } from '../support/app';
+import { holdBack } from '../support/holdBack';
 import { startArchive } from '../support/records';
 
 async function openWreck({ hasModel = true } = {}) {
@@ -45,8 +46,8 @@ test('Acceptance check 4: a record without a model has no "View 3D"', async () =
 });
 
 test('a slow download shows its progress', async () => {
-  const { api } = await openWreck();
-  api.delayBy(2_000);
+  const { phone } = await openWreck();
+  holdBack(phone.device.transfers, 'download');
   await tap('View 3D');
 
   expect(screen.getByRole('progressbar', { name: 'Downloading the model' })).toBeOnTheScreen();
@@ -96,12 +97,22 @@ test('the first Retry opens the model again without downloading it', async () =>
 });
 
 test('the second Retry downloads the model again', async () => {
-  const { api } = await openViewer();
+  const { phone } = await openViewer();
   await failThenRetry();
-  api.delayBy(2_000);
+  holdBack(phone.device.transfers, 'download');
   await failThenRetry();
 
   expect(await screen.findByText('Downloading the model')).toBeOnTheScreen();
+});
+
+test('Retry still opens the model if the old copy cannot be deleted', async () => {
+  const { phone } = await openViewer();
+  await failThenRetry();
+  jest.spyOn(phone.files, 'remove').mockRejectedValueOnce(new Error('The file is in use'));
+
+  await failThenRetry();
+
+  expect(await findModel()).toBeOnTheScreen();
 });
 
 test('offline, Retry keeps the downloaded model', async () => {

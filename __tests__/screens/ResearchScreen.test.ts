@@ -76,12 +76,13 @@ test('a case is deleted after a confirmation', async () => {
 });
 
 test('cancelling the confirmation keeps the case', async () => {
-  const { otherPhone } = await openList();
+  await openList();
 
   await chooseFromMenu(CASE_TITLE, 'Delete');
   await tap('Cancel');
+  await tap(CASE_TITLE);
 
-  expect((await otherPhone.sees()).countOf('case')).toBe(1);
+  expect(await screen.findByRole('heading', { name: CASE_TITLE })).toBeOnTheScreen();
 });
 
 test('the cases are there after a restart with no signal', async () => {

@@ -13,9 +13,14 @@ async function openZoneWith(records: object[]) {
   await screen.findByRole('heading', { name: 'Bay' });
 }
 
-test('a card lists the first wrecks, and leads to all of them', async () => {
+test('a card lists the first three wrecks', async () => {
   await openCaseAt('Zones', { items: [newZone('Bay')], records: wrecksNumbered(5) });
+
   expect(await screen.findAllByText(/^Hulk/)).toHaveLength(3);
+});
+
+test('a card leads to all its wrecks', async () => {
+  await openCaseAt('Zones', { items: [newZone('Bay')], records: wrecksNumbered(5) });
 
   await tap('See all 5 wrecks');
 

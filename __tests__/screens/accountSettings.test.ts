@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { fillIn, openTab, tap } from '../support/actions';
 import { openAs } from '../support/app';
 import { newNote, openCaseAt } from '../support/cases';
+import { holdBack } from '../support/holdBack';
 
 async function openSetting(name: string) {
   const opened = await openAs('researcher');
@@ -46,6 +47,21 @@ test('a wrong current password is pointed out without signing the user out', asy
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/password/);
   expect(screen.getByLabelText('New password')).toHaveDisplayValue('sextant22');
+});
+
+test('a slow save does not close the screen that was opened meanwhile', async () => {
+  const { phone, account } = await openSetting('Change password');
+  await fillIn({ 'Current password': account.password, 'New password': 'sextant22' });
+  const finishSave = holdBack(phone.device.http, 'send');
+  await tap('Save');
+  await tap('Back');
+  await tap('Discard');
+  await tap('Change display name');
+
+  finishSave();
+  await screen.findByText('Your password has been changed.');
+
+  expect(screen.getByLabelText('Display name')).toBeOnTheScreen();
 });
 
 test('deleting the account leaves nothing of it on the phone', async () => {

@@ -3,15 +3,10 @@ import { ScrollView, StyleSheet } from 'react-native';
 import type { PermissionName } from '../device/Permissions';
 import { spacing } from '../styles/spacing';
 import { Button } from './Button';
-import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
+import { permissionIcons } from './permissionIcons';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
-
-export const permissionIcons: Record<PermissionName, IconName> = {
-  location: 'crosshairs-gps',
-  camera: 'camera-outline',
-};
 
 interface Props {
   name: PermissionName;

@@ -2,11 +2,13 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../contexts/ConfirmContext';
+import { useCloseScreen } from './useCloseScreen';
 
 /** Asks before a form with changes is left. Returns the way to leave once it is saved. */
 export function useDiscardGuard(hasChanges: boolean, onLeave?: () => void): () => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const close = useCloseScreen();
   const confirm = useConfirm();
   const isSaved = useRef(false);
 
@@ -19,6 +21,6 @@ export function useDiscardGuard(hasChanges: boolean, onLeave?: () => void): () =
 
   return () => {
     isSaved.current = true;
-    navigation.goBack();
+    close();
   };
 }

@@ -55,17 +55,13 @@ export function useItemForm<
     });
   }, [form, start]);
 
-  async function finish() {
-    await dropDraft();
-    leave();
-  }
-
   const saving = useSubmit(form, async fields => {
     if (!original || form.formState.isDirty) {
       await caseBook.save(formIntent(caseBook.state.getState().cases, place, original, fields));
     }
-    await finish();
+    await dropDraft();
+    leave();
   });
 
-  return { form, original, finish, saving: { ...saving, error: saving.error ?? draftError } };
+  return { form, original, saving: { ...saving, error: saving.error ?? draftError } };
 }

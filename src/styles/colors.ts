@@ -16,7 +16,6 @@ export const colors = {
   fieldBorder: '#8A8A8A',
   text: '#212121',
   textSecondary: '#616161',
-  disabled: '#9E9E9E',
   scrim: 'rgba(0, 0, 0, 0.45)',
   scrimDeep: 'rgba(0, 0, 0, 0.7)',
   shadow: 'rgba(0, 0, 0, 0.22)',

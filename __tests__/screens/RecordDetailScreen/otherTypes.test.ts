@@ -58,6 +58,16 @@ test("a source's link opens in the browser", async () => {
   expect(openUrl).toHaveBeenCalledWith(url);
 });
 
+test('a link that the phone cannot open leaves a notice', async () => {
+  const url = 'https://example.org/report';
+  await openRecord({ ...expedition, sources: [{ label: 'Cruise report', url }] });
+  jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('No browser'));
+
+  await tap(url, 'link');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/could not open the link/);
+});
+
 test('a wreck leads to the expedition that studied it', async () => {
   const { api, publish } = await startArchive();
   const wreck = await publish();

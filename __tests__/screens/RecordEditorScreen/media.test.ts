@@ -24,6 +24,17 @@ async function startWithImage() {
   return editor;
 }
 
+async function openFailedUpload() {
+  const editor = await startWithImage();
+  jest
+    .spyOn(editor.phone.device.transfers, 'upload')
+    .mockResolvedValueOnce({ status: 500, body: '' });
+  await publish();
+  await tap('Upload failed');
+  await screen.findByText('bow.jpg');
+  return editor;
+}
+
 test('an image picked for a new record joins it with its caption', async () => {
   const { read } = await startWithImage();
 
@@ -47,14 +58,20 @@ test('a record is saved while its upload is still pending', async () => {
 });
 
 test('Retry sends an upload that failed', async () => {
-  const { phone, read } = await startWithImage();
-  jest.spyOn(phone.device.transfers, 'upload').mockResolvedValueOnce({ status: 500, body: '' });
-  await publish();
-  await tap('Upload failed');
+  const { read } = await openFailedUpload();
 
   await tap('Retry');
 
   await waitFor(async () => expect((await read(FIRST_ID)).images).toHaveLength(1));
+});
+
+test('an upload that the phone cannot remove says so', async () => {
+  const { phone } = await openFailedUpload();
+  jest.spyOn(phone.storage, 'removeMany').mockRejectedValueOnce(new Error('disk I/O error'));
+
+  await tap('Remove bow.jpg');
+
+  expect(await screen.findByText(/could not store/)).toBeOnTheScreen();
 });
 
 test('images can be reordered', async () => {
@@ -83,6 +100,22 @@ test('an image that arrives during an edit survives the save', async () => {
   await publish('Save');
 
   expect(await savedCaptions()).toEqual(['Bow', 'Stern']);
+});
+
+test('an image that arrives during an edit survives a save that is tried twice', async () => {
+  const { phone, record, attach, savedCaptions } = await editWreckWithImages();
+  phone.offerFiles([{ name: 'bow.jpg', bytes: await sampleJpeg() }]);
+  await tap('Add images');
+  await screen.findByLabelText('Caption');
+  await attach(record, await sampleJpeg(), 'Stern');
+  phone.storage.isFull = true;
+  await tap('Save');
+  await screen.findByText(/could not store/);
+  phone.storage.isFull = false;
+
+  await publish('Retry');
+
+  expect(await savedCaptions()).toContain('Stern');
 });
 
 test('a GLB joins its record', async () => {

@@ -1,3 +1,4 @@
+import { limits } from '@lagan/domain/limits';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { fillIn, tap } from '../../support/actions';
 import { FIRST_ID, openEditor, publish, startRecord } from './editor';
@@ -25,6 +26,8 @@ const points = [
   { lat: 16.85, lon: -99.9 },
 ];
 const route = { type: 'route', title: 'Manila to Acapulco', period: 'Until 1815', points };
+
+afterEach(() => jest.restoreAllMocks());
 
 test.each([expedition, trade, route])(
   'saving an untouched $type changes nothing',
@@ -100,6 +103,17 @@ test('an expedition can name a wreck that it studied', async () => {
   await publish();
 
   expect((await read(wreck.id)).linked).toMatchObject([{ title: 'Endurance22' }]);
+});
+
+test('a full list of links takes no more', async () => {
+  await openEditor({ title: 'Endurance' });
+  jest.replaceProperty(limits as { rowsInList: number }, 'rowsInList', 1);
+  await startRecord('expedition');
+
+  await tap('Link a wreck');
+  await tap('Endurance');
+
+  expect(await screen.findByRole('button', { name: 'Link a wreck' })).toBeDisabled();
 });
 
 test('route points can be typed', async () => {

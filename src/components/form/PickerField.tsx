@@ -4,7 +4,7 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { Field } from './Field';
-import { fieldBox } from './TextField';
+import { fieldBox } from './fieldBox';
 
 interface Props {
   label: string;

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useLabelInRow } from '../../contexts/RowContext';
 import { colors } from '../../styles/colors';
-import { radius, sizes, spacing } from '../../styles/spacing';
+import { sizes, spacing } from '../../styles/spacing';
 import { typography } from '../../styles/typography';
 import { Icon, type IconName } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Field } from './Field';
+import { fieldBox } from './fieldBox';
 import { keyboards } from './keyboards';
 
 export interface FieldBinding<Typed extends FieldValues, Valid> {
@@ -67,17 +68,6 @@ export function TextField<Typed extends FieldValues, Valid>(props: Props<Typed, 
 }
 
 const styles = StyleSheet.create({
-  box: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.small,
-    paddingLeft: spacing.medium,
-    borderWidth: sizes.border,
-    borderColor: colors.fieldBorder,
-    borderRadius: radius.control,
-    backgroundColor: colors.page,
-  },
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.error },
   input: {
@@ -96,5 +86,3 @@ const styles = StyleSheet.create({
   // Past this height the field scrolls by itself, which keeps the caret above the keyboard.
   aboveKeyboard: { maxHeight: sizes.textArea * 2 },
 });
-
-export const fieldBox = styles.box;

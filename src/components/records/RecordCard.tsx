@@ -1,20 +1,12 @@
 import type { RecordSummary } from '@lagan/domain/archive/listing';
-import { recordPeriod } from '@lagan/domain/archive/record';
-import { countryName } from '@lagan/domain/countries';
-import { formatPeriod } from '@lagan/domain/years';
 import { useTranslation } from 'react-i18next';
 import { useUploads } from '../../hooks/useUploads';
+import { placeAndPeriod } from '../../i18n/placeAndPeriod';
 import { LinkRow } from '../LinkRow';
 import { MediaImage } from '../media/CoverImage';
 import { Pill, PillRow } from '../Pill';
 import { Thumbnail } from '../Thumbnail';
 import { recordIcons } from './recordIcons';
-
-export function placeAndPeriod(record: RecordSummary): string {
-  const country = countryName(record.countryCode);
-  const period = recordPeriod(record);
-  return period ? `${country} · ${formatPeriod(period)}` : country;
-}
 
 export function RecordThumbnail({ record }: { record: RecordSummary }) {
   const { thumbnailId } = record;

@@ -2,10 +2,10 @@ import type { Zone } from '@lagan/domain/cases/items';
 import { zoneRing } from '@lagan/domain/geometry/zoneRing';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { firstPins, type FoundWrecks } from '../../hooks/useZoneWrecks';
 import { MiniMap } from '../../map/MiniMap';
 import { wreckMarker } from '../../map/wreckMarker';
 import { zonePolygon } from '../../map/zonePolygon';
-import { firstPins, type FoundWrecks } from './useZoneWrecks';
 
 // More would hide the zone, and showing only some would mislead.
 const MOST_PINS = 8;

@@ -1,9 +1,9 @@
 import type { Zone } from '@lagan/domain/cases/items';
 import { formatNumber } from '@lagan/domain/numbers';
 import { useTranslation } from 'react-i18next';
+import type { FoundWrecks } from '../../hooks/useZoneWrecks';
+import { formatArea } from '../../i18n/formatArea';
 import { StatTiles } from '../StatTiles';
-import { formatArea } from './formatArea';
-import type { FoundWrecks } from './useZoneWrecks';
 
 interface Props {
   zone: Zone;

@@ -72,7 +72,7 @@ export const help = {
       },
       {
         heading: 'Needs attention',
-        text: 'A change that the server could not take waits there with its content, until you save it again or discard it.',
+        text: 'A change that the server could not take, or lost in a restore, waits there with its content, until you save it again or discard it.',
       },
     ],
   },

@@ -4,6 +4,7 @@ import type { SheetAction } from '../../components/ActionSheet';
 import { HeaderBand } from '../../components/HeaderBand';
 import { MenuButton } from '../../components/MenuRow';
 import { useCaseMenu } from '../../hooks/useCaseMenu';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { describeCase } from '../../i18n/describeCase';
 import { useAppNavigation } from '../../navigation/routes';
 import type { SubTab } from './SubTabs';
@@ -11,7 +12,8 @@ import type { SubTab } from './SubTabs';
 export function CaseHeader({ item, subTab }: { item: Case; subTab: SubTab }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { edit, changeStatus, remove } = useCaseMenu(item, navigation.goBack);
+  const close = useCloseScreen();
+  const { edit, changeStatus, remove } = useCaseMenu(item, close);
   const openToGo = () => navigation.navigate('CaseToGo', { caseId: item.id });
   const toGo: SheetAction[] = [
     { label: t('caseToGo.keep.title'), icon: 'cloud-download-outline', onPress: openToGo },

@@ -9,17 +9,18 @@ import { MenuButton } from '../../components/MenuRow';
 import { Page, PageBody } from '../../components/Page';
 import { Text } from '../../components/Text';
 import { usePendingIds } from '../../hooks/useCases';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useEvidence, useStartedUpload } from '../../hooks/useEvidence';
 import { useItemMenu } from '../../hooks/useItemMenu';
-import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../navigation/routes';
 import { DocumentCover } from './DocumentCover';
 import { EvidenceFacts } from './EvidenceFacts';
 import { EvidenceImage } from './EvidenceImage';
 
 function EvidenceDetail({ item }: { item: Evidence }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const { edit, remove } = useItemMenu(item, navigation.goBack);
+  const close = useCloseScreen();
+  const { edit, remove } = useItemMenu(item, close);
   const isPending = usePendingIds().has(item.id);
   const upload = useStartedUpload(item);
 

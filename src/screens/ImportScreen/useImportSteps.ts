@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../contexts/AccountContext';
 import { useConfirm } from '../../contexts/ConfirmContext';
 import { useAction } from '../../hooks/useAction';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useImport } from '../../hooks/useImport';
-import { useAppNavigation } from '../../navigation/routes';
 import type { ImportStep } from '../../services/imports/registerImports';
 
 export function useImportSteps({ id, stage }: RegisterImport) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const close = useCloseScreen();
   const { imports, archive } = useAccount();
   const confirm = useConfirm();
   const { show } = useImport(id);
@@ -25,7 +25,7 @@ export function useImportSteps({ id, stage }: RegisterImport) {
   return useAction(async (step: ImportStep | 'discard') => {
     if (step === 'discard') {
       await imports.discard(id);
-      navigation.goBack();
+      close();
     } else if (
       step !== 'publish' ||
       (await confirm(t('imports.publishQuestion', { returnObjects: true })))

@@ -2,6 +2,7 @@ import type { RegisterImport } from '@lagan/domain/imports';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '../../components/CardList';
 import { EmptyState } from '../../components/EmptyState';
+import { FailureNotice } from '../../components/FailureNotice';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { HeaderBand } from '../../components/HeaderBand';
 import { IconBadge } from '../../components/IconBadge';
@@ -22,7 +23,12 @@ export function ImportsScreen() {
   const { items, error, retry, reload, loadMore } = usePagedList<RegisterImport>('imports', {});
   const pullToRefresh = usePullToRefresh(reload);
   const open = ({ id }: RegisterImport) => navigation.navigate('Import', { importId: id });
-  const { uploading, progress } = useRegisterUpload(open);
+  const { uploading, progress } = useRegisterUpload(uploaded => {
+    // Opening it from behind would close a form that is being filled in on another tab.
+    if (navigation.isFocused()) {
+      open(uploaded);
+    }
+  });
 
   return (
     <Page>
@@ -43,6 +49,7 @@ export function ImportsScreen() {
             />
           </LinkRow>
         )}
+        header={items && <FailureNotice error={error} onRetry={retry} />}
         onEndReached={loadMore}
         ListEmptyComponent={
           items ? (

@@ -12,7 +12,8 @@ export function useModelFile(id: string) {
   async function openAgain() {
     // One failure is most often a lack of memory. A second suggests that our copy is damaged.
     if (attempt > 1 && isOnline) {
-      await media.remove([id]);
+      // The cache forgets even a file that it cannot delete, so the download goes ahead anyway.
+      await media.remove([id]).catch(() => {});
       file.retry();
     }
     setAttempt(attempt + 1);

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { permissionIcons } from '../../components/PermissionExplanation';
+import { permissionIcons } from '../../components/permissionIcons';
 import type { PermissionName } from '../../device/Permissions';
 import { usePermission } from '../../hooks/usePermission';
 import { SettingRow } from './SettingRow';

@@ -9,10 +9,17 @@ import { TextField } from '../../components/form/TextField';
 import { checkedBy } from '../../components/form/typedValues';
 import { PeriodFields } from './CommonFields';
 import { commonValuesOf, typedCommonFields } from './commonValues';
-import { LinkedRecordsField, linkRowsOf, typedLinks } from './LinkedRecordsField';
+import { LinkedRecordsField } from './LinkedRecordsField';
 import { RecordForm } from './RecordForm';
-import { sourceRowsOf, SourcesField, typedSources } from './SourcesField';
-import { textRowsOf, typedTextRows } from './textRows';
+import {
+  linkRowsOf,
+  sourceRowsOf,
+  textRowsOf,
+  typedLinks,
+  typedSources,
+  typedTextRows,
+} from './rowValues';
+import { SourcesField } from './SourcesField';
 import { TextRowsField } from './TextRowsField';
 
 const typedExpedition = typedCommonFields.extend({

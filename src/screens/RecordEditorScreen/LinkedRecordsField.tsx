@@ -1,19 +1,15 @@
-import { recordSummarySchema, type RecordSummary } from '@lagan/domain/archive/listing';
+import type { RecordSummary } from '@lagan/domain/archive/listing';
+import { limits } from '@lagan/domain/limits';
 import { useState } from 'react';
 import { useFieldArray, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { Button } from '../../components/Button';
 import { MovableRow } from '../../components/form/MovableRow';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { RecordPicker } from './RecordPicker';
-
-export const typedLinks = z
-  .array(z.object({ record: recordSummarySchema }))
-  .transform(rows => rows.map(row => row.record.id));
-
-export const linkRowsOf = (linked: RecordSummary[] = []) => linked.map(record => ({ record }));
+import type { typedLinks } from './rowValues';
 
 export function LinkedRecordsField({ type, title }: { type: 'wreck' | 'route'; title: string }) {
   const { t } = useTranslation();
@@ -39,6 +35,7 @@ export function LinkedRecordsField({ type, title }: { type: 'wreck' | 'route'; t
         variant="outlined"
         icon="link-variant"
         label={t(`editor.link.${type}`)}
+        disabled={rows.fields.length >= limits.rowsInList}
         onPress={() => setIsPicking(true)}
       />
       {isPicking && <RecordPicker type={type} onPick={link} onClose={() => setIsPicking(false)} />}

@@ -1,15 +1,9 @@
-import type { Source } from '@lagan/domain/archive/sources';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { RowsField } from '../../components/form/RowsField';
 import { TextField } from '../../components/form/TextField';
-import { typedOptionalText } from '../../components/form/typedValues';
-
-export const typedSources = z.array(z.object({ label: z.string(), url: typedOptionalText }));
-
-export const sourceRowsOf = (sources: Source[] = []) =>
-  sources.map(({ label, url }) => ({ label, url: url ?? '' }));
+import type { typedSources } from './rowValues';
 
 export function SourcesField() {
   const { t } = useTranslation();

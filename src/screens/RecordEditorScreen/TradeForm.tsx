@@ -15,9 +15,9 @@ import {
 } from '../../components/form/typedValues';
 import { PeriodFields } from './CommonFields';
 import { commonValuesOf, typedCommonFields } from './commonValues';
-import { LinkedRecordsField, linkRowsOf, typedLinks } from './LinkedRecordsField';
+import { LinkedRecordsField } from './LinkedRecordsField';
 import { RecordForm } from './RecordForm';
-import { textRowsOf, typedTextRows } from './textRows';
+import { linkRowsOf, textRowsOf, typedLinks, typedTextRows } from './rowValues';
 import { TextRowsField } from './TextRowsField';
 
 const typedTrade = typedCommonFields.extend({

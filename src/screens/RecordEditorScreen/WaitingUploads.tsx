@@ -1,13 +1,27 @@
 import { useTranslation } from 'react-i18next';
+import { FailureNotice } from '../../components/FailureNotice';
 import { UploadStatus } from '../../components/media/UploadStatus';
 import { Section } from '../../components/Section';
 import { useAccount } from '../../contexts/AccountContext';
+import { useAction } from '../../hooks/useAction';
 import { useUploads } from '../../hooks/useUploads';
+import type { Upload } from '../../services/media/uploadQueue';
 import { FileCard } from './FileCard';
+
+function UploadCard({ upload }: { upload: Upload }) {
+  const { id, name, sizeBytes } = upload.file;
+  const { uploads } = useAccount();
+  const removing = useAction(() => uploads.discard(id));
+  return (
+    <FileCard icon="cloud-upload-outline" name={name} sizeBytes={sizeBytes} onRemove={removing.run}>
+      <UploadStatus upload={upload} />
+      <FailureNotice error={removing.error} />
+    </FileCard>
+  );
+}
 
 export function WaitingUploads({ recordId }: { recordId: string }) {
   const { t } = useTranslation();
-  const { uploads } = useAccount();
   const waiting = useUploads(upload => upload.fields.recordId === recordId);
 
   if (waiting.length === 0) {
@@ -16,15 +30,7 @@ export function WaitingUploads({ recordId }: { recordId: string }) {
   return (
     <Section title={t('editor.media.uploads')}>
       {waiting.map(upload => (
-        <FileCard
-          key={upload.file.id}
-          icon="cloud-upload-outline"
-          name={upload.file.name}
-          sizeBytes={upload.file.sizeBytes}
-          onRemove={() => uploads.discard(upload.file.id)}
-        >
-          <UploadStatus upload={upload} />
-        </FileCard>
+        <UploadCard key={upload.file.id} upload={upload} />
       ))}
     </Section>
   );

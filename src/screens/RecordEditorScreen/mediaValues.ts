@@ -23,14 +23,18 @@ export function mediaValuesOf(record?: ArchiveRecord): MediaValues {
   };
 }
 
-/** A model that is being replaced stays until its successor has arrived. */
+/**
+ * `record` is the one that filled the form, so that a file which arrived since is never removed.
+ * A model that is being replaced stays until its successor has arrived.
+ */
 export function mediaChangesTo(
-  record: ArchiveRecord,
+  record: ArchiveRecord | undefined,
   { images, model }: MediaValues,
 ): MediaChanges {
+  const { imageIds = [], modelFileId = null } = record ?? {};
   const labels = images.map(image => image.label);
-  const removedImageIds = record.imageIds.filter(id => !labels.some(label => label.id === id));
-  const removedModelIds = record.modelFileId !== null && model === null ? [record.modelFileId] : [];
+  const removedImageIds = imageIds.filter(id => !labels.some(label => label.id === id));
+  const removedModelIds = modelFileId !== null && model === null ? [modelFileId] : [];
   return { images: labels, removedMediaIds: [...removedImageIds, ...removedModelIds] };
 }
 

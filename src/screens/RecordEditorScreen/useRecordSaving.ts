@@ -28,7 +28,7 @@ export function useRecordSaving<Typed extends FieldValues, Content extends Recor
     }
     const newest = overwrites ? await archive.copies.fetchNewest(edited.id) : null;
     const { version } = newest ?? edited;
-    return archive.update(edited.id, { ...content, ...mediaChangesTo(edited, media), version });
+    return archive.update(edited.id, { ...content, ...mediaChangesTo(record, media), version });
   }
 
   const saving = useSubmit(form, async (content, status: RecordStatus, overwrites: boolean) => {

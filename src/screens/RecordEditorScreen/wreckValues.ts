@@ -11,7 +11,7 @@ import {
   yearText,
 } from '../../components/form/typedValues';
 import { commonValuesOf, typedCommonFields } from './commonValues';
-import { sourceRowsOf, typedSources } from './SourcesField';
+import { sourceRowsOf, typedSources } from './rowValues';
 
 const typedWreck = typedCommonFields.extend({
   type: z.literal('wreck'),
@@ -30,7 +30,7 @@ const typedWreck = typedCommonFields.extend({
   sources: typedSources,
 });
 
-export type WreckValues = z.input<typeof typedWreck>;
+type WreckValues = z.input<typeof typedWreck>;
 
 /** The form keeps hidden coordinates, in case the curator switches the accuracy back. */
 function withoutHiddenPosition(values: WreckValues): WreckValues {

@@ -8,11 +8,11 @@ import { useAccount } from '../../contexts/AccountContext';
 import { useToast } from '../../contexts/ToastContext';
 import { useAction } from '../../hooks/useAction';
 import { useCaseContents } from '../../hooks/useCases';
-import { useAppNavigation } from '../../navigation/routes';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 
 export function useSendToBoard(caseId: string) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const close = useCloseScreen();
   const { caseBook } = useAccount();
   const toast = useToast();
   const contents = useCaseContents(caseId);
@@ -28,7 +28,7 @@ export function useSendToBoard(caseId: string) {
     const unsent = items.filter(item => chosenIds.includes(item.id) && !isOnBoard(item));
     await caseBook.save(...unsent.map(sendingToBoard));
     toast(t('board.sent', { count: unsent.length }));
-    navigation.goBack();
+    close();
   });
 
   return {

@@ -2,13 +2,13 @@ import type { Zone } from '@lagan/domain/cases/items';
 import { useTranslation } from 'react-i18next';
 import { HeaderBand } from '../../components/HeaderBand';
 import { MenuButton } from '../../components/MenuRow';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useItemMenu } from '../../hooks/useItemMenu';
-import { useAppNavigation } from '../../navigation/routes';
 
 export function ZoneHeader({ zone }: { zone: Zone }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const { edit, remove } = useItemMenu(zone, navigation.goBack);
+  const close = useCloseScreen();
+  const { edit, remove } = useItemMenu(zone, close);
 
   return (
     <HeaderBand

@@ -3,11 +3,12 @@ import type { DossierItem } from '@lagan/domain/cases/items';
 import { useTranslation } from 'react-i18next';
 import { PendingPill } from '../../../components/cases/PendingPill';
 import { MenuRow } from '../../../components/MenuRow';
-import { placeAndPeriod, RecordThumbnail } from '../../../components/records/RecordCard';
+import { RecordThumbnail } from '../../../components/records/RecordCard';
 import { Thumbnail } from '../../../components/Thumbnail';
 import { useCaseActions } from '../../../hooks/useCaseActions';
 import { useKeptRecord } from '../../../hooks/useRecord';
 import { useRecordTitle } from '../../../hooks/useRecordTitle';
+import { placeAndPeriod } from '../../../i18n/placeAndPeriod';
 import { useAppNavigation } from '../../../navigation/routes';
 
 export function DossierCard({ item, isPending }: { item: DossierItem; isPending: boolean }) {

@@ -6,7 +6,7 @@ import { Icon } from '../../../components/Icon';
 import { recordIcons } from '../../../components/records/recordIcons';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { firstPins, type FoundWrecks } from '../../../components/zones/useZoneWrecks';
+import { firstPins, type FoundWrecks } from '../../../hooks/useZoneWrecks';
 import { useAppNavigation } from '../../../navigation/routes';
 import { sizes, spacing } from '../../../styles/spacing';
 

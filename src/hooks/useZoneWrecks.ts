@@ -1,10 +1,10 @@
 import type { Zone } from '@lagan/domain/cases/items';
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
-import { useAccount } from '../../contexts/AccountContext';
-import { useLatestResult } from '../../map/useLatestResult';
-import type { Pin } from '../../services/pins/indexedPage';
-import { wrecksInZone, type WrecksInZone } from '../../services/zones/wrecksInZone';
+import { useAccount } from '../contexts/AccountContext';
+import { useLatestResult } from '../map/useLatestResult';
+import type { Pin } from '../services/pins/indexedPage';
+import { wrecksInZone, type WrecksInZone } from '../services/zones/wrecksInZone';
 
 export interface FoundWrecks extends WrecksInZone {
   /** Whether the whole map index was there to search. */
