@@ -91,6 +91,15 @@ test('a record that joins the case later is downloaded too', async () => {
   await waitFor(() => expect(mediaOn(phone)).toContain('screen.jpg'));
 });
 
+test('a check fetches an image that a curator has added since', async () => {
+  const { phone, attach, dossierRecords } = await keepCaseWithModel();
+  await attach(dossierRecords[0], await sampleJpeg());
+
+  await tap('Check for new files');
+
+  await waitFor(() => expect(mediaOn(phone)).toContain('screen.jpg'));
+});
+
 test('Retry finishes a download that failed', async () => {
   const { phone } = await openCaseWithModel();
   jest.spyOn(phone.device.transfers, 'download').mockResolvedValueOnce({ status: 500 });

@@ -8,6 +8,7 @@ export const caseToGo = {
     ready: 'Ready to use with no signal.',
     waiting_one: '1 evidence file is still only on the device that added it.',
     waiting_other: '{{count}} evidence files are still only on the device that added them.',
+    check: 'Check for new files',
     stop: 'Stop keeping offline',
   },
   export: {

@@ -27,7 +27,7 @@ function KeptState({ download, filesElsewhere, retry }: ReturnType<typeof useKee
 export function KeepOfflineCard({ caseId, contents }: { caseId: string; contents: CaseContents }) {
   const { t } = useTranslation();
   const keeping = useKeepOffline(caseId, contents);
-  const { isKept, sizeBytes, toggling } = keeping;
+  const { isKept, sizeBytes, toggling, checking, download } = keeping;
 
   return (
     <TaskCard
@@ -37,6 +37,9 @@ export function KeepOfflineCard({ caseId, contents }: { caseId: string; contents
     >
       {isKept && <ValueRow label={t('caseToGo.keep.size')} value={formatBytes(sizeBytes)} />}
       {isKept && <KeptState {...keeping} />}
+      {isKept && !download && (
+        <SubmitButton icon="refresh" label={t('caseToGo.keep.check')} action={checking} />
+      )}
       <SubmitButton
         variant={isKept ? 'outlined' : 'filled'}
         label={t(isKept ? 'caseToGo.keep.stop' : 'caseToGo.keep.title')}

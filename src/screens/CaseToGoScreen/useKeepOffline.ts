@@ -21,6 +21,12 @@ export function useKeepOffline(caseId: string, contents: CaseContents) {
     offline.catchUp();
   });
 
+  // A sync tells of new items, but not of media that a curator adds to a record already here.
+  const checking = useAction(async () => {
+    await offline.kept.update(caseId, { downloadedItemIds: [] });
+    offline.catchUp();
+  });
+
   return {
     isKept: kept !== undefined,
     download: kept && !isWhole(kept, contents) ? (download ?? { progress: 0 }) : null,
@@ -29,6 +35,7 @@ export function useKeepOffline(caseId: string, contents: CaseContents) {
       .filter(({ file, mediaFileId }) => !file && !waitingHere.includes(mediaFileId)).length,
     sizeBytes,
     toggling,
+    checking,
     retry: offline.catchUp,
   };
 }
