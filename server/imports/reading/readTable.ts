@@ -1,9 +1,8 @@
-import { IMPORT_TOO_LARGE } from '@lagan/domain/imports';
-import { limits } from '@lagan/domain/limits';
 import { excerptOf } from '@lagan/domain/text';
 import { ensureString } from 'ensure-string';
 import iconv from 'iconv-lite';
 import { Refusal } from '../../http/Refusal';
+import { refuseIfTooLarge } from '../uploads';
 import { hasValue } from './blanks';
 import { readCsv } from './csv';
 import { readGeoJson } from './geoJson';
@@ -35,9 +34,7 @@ async function readSheet(bytes: Buffer): Promise<Sheet> {
 
 /** Judges the format by the bytes, as a file's name often misleads. */
 export async function readTable(bytes: Buffer): Promise<Table> {
-  if (bytes.length > limits.importBytes) {
-    throw new Refusal('too_large', IMPORT_TOO_LARGE);
-  }
+  refuseIfTooLarge(bytes.length);
   const { headers, ...sheet } = await readSheet(bytes);
   checkRowCount(sheet.rows.length);
   if (sheet.rows.length === 0) {

@@ -6,8 +6,6 @@ import { warnOfColumns } from './columnWarnings';
 import { readWreck, type ImportedWreck, type MappedColumn } from './readWreck';
 import type { Row, Table } from './table';
 
-export type { ImportedWreck };
-
 interface Register {
   wrecks: ImportedWreck[];
   problems: ImportProblem[];

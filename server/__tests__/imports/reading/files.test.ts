@@ -23,7 +23,11 @@ test.each([
 test.each([
   ['rows', () => `Name\n${'A\n'.repeat(limits.importRows + 1)}`, 'more than 250,000 rows'],
   ['columns', () => `${'A,'.repeat(limits.importColumns)}A\nB`, 'more than 500 columns'],
-  ['columns in a workbook', () => workbook({ Wide: [Array(703).fill('A')] }), 'has a cell beyond'],
+  [
+    'columns in a workbook',
+    () => workbook({ Wide: [Array(703).fill('A')] }),
+    'more than 500 columns',
+  ],
   ['bytes', () => Buffer.alloc(limits.importBytes + 1), 'The limit is 100 MB.'],
   [
     'unpacked bytes',
@@ -32,6 +36,15 @@ test.each([
   ],
 ])('a file with too many %s is refused', async (_limit, makeFile, cause) => {
   await expect(read(await makeFile())).rejects.toThrow(cause);
+});
+
+test('a small workbook whose cells lie far apart is refused', async () => {
+  const strayCell = [...Array(limits.importColumns - 1).fill(null), 'x'];
+  const file = await workbook({
+    Wrecks: [['Name'], ['Vasa'], ...Array(60_000).fill([]), strayCell],
+  });
+
+  await expect(read(file)).rejects.toThrow('too many empty cells');
 });
 
 test.each(['Total,1210', 'Source: the harbour office,', '\nCompiled by the harbour office'])(
