@@ -6,6 +6,8 @@ export type ImportStage = RegisterImport['stage'];
 
 export interface StoredImport extends Omit<RegisterImport, 'createdAt'> {
   createdAt: Date;
+  /** The mark is set once a curator has kept the register's name after it was questioned. */
+  options: RegisterImport['options'] & { isNameConfirmed?: boolean };
   /** Rises with each change of stage, so that a step that was given up on can store nothing. */
   version: number;
   createdBy: string | null;

@@ -4,7 +4,7 @@ import type { Backend } from '../Backend';
 import { Refusal } from '../http/Refusal';
 import type { StoredImport } from './ImportStore';
 import { newImport } from './newImport';
-import { defaultRegisterName } from './registerNames';
+import { defaultRegisterName, nameClashMessage } from './registerNames';
 import { restingStages, wrongStage, type WorkingImport, type WorkingStage } from './stages';
 import { failInterruptedSteps } from './stepQueue';
 import { uploadPath, type RegisterUpload } from './uploads';
@@ -83,7 +83,11 @@ export function beginReadingAgain(
   if (Object.values(options.mapping ?? {}).some(index => index >= job.columns.length)) {
     throw new Refusal('invalid', 'Choose among the columns that the file has.');
   }
-  return beginStep(backend, { ...job, options, preview: null }, 'reading');
+  // A curator who is only matching columns has not yet been told of a clash, so confirms nothing.
+  const isNameConfirmed =
+    job.options.isNameConfirmed || job.failure === nameClashMessage(options.register);
+  const changed = { ...job, options: { ...options, isNameConfirmed }, preview: null };
+  return beginStep(backend, changed, 'reading');
 }
 
 /** Gives false, and keeps the import, unless it is waiting at its preview. */

@@ -1,24 +1,10 @@
 import type { Source } from '@lagan/domain/archive/sources';
 import type { WreckContent } from '@lagan/domain/archive/wreck';
-import type { ImportOptions } from '@lagan/domain/imports';
+import type { ImportField, ImportOptions } from '@lagan/domain/imports';
 import type { RegisterRow } from './readRegister';
 import { foldRegisterName } from './registerNames';
 
-const plainFields = [
-  'title',
-  'countryCode',
-  'lostYear',
-  'builtYear',
-  'vesselType',
-  'cause',
-  'depthM',
-  'lengthM',
-  'tonnage',
-  'summary',
-  'history',
-  'yearFrom',
-  'yearTo',
-] as const;
+const fieldsWithOwnRule: ImportField[] = ['lat', 'lon', 'positionAccuracy', 'isProtected'];
 
 function creditOnce(sources: Source[], { register, registerUrl }: ImportOptions): Source[] {
   const credit = sources.find(
@@ -47,8 +33,8 @@ export function mergeWreck(
   row: RegisterRow,
   options: ImportOptions,
 ): WreckContent {
-  const heldValues = plainFields
-    .filter(field => row.heldFields.includes(field))
+  const heldValues = row.heldFields
+    .filter(field => !fieldsWithOwnRule.includes(field))
     .map(field => [field, row.content[field]]);
   return {
     ...known,

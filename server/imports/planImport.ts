@@ -8,6 +8,7 @@ import { inBatches } from './inBatches';
 import { mergeWreck } from './mergeWreck';
 import { previewOf } from './previewOf';
 import type { ReadRegister, RegisterRow } from './readRegister';
+import { nameClashMessage } from './registerNames';
 
 /** What a row does to the wreck that the register already has for it. */
 export interface Match {
@@ -54,10 +55,7 @@ function refuseUnrelatedFile(matches: Match[], register: string) {
     ({ row }) => row.reference !== null && row.heldFields.includes('title'),
   );
   if (named.filter(match => match.hasOtherTitle).length > named.length / 2) {
-    throw new Refusal(
-      'conflict',
-      `A register called "${register}" already uses these references, mostly for wrecks with other names. Give this file a register name of its own.`,
-    );
+    throw new Refusal('conflict', nameClashMessage(register));
   }
 }
 

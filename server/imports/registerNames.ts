@@ -8,3 +8,7 @@ export function defaultRegisterName(fileName: string): string {
 export function foldRegisterName(name: string): string {
   return name.normalize().toLowerCase();
 }
+
+export function nameClashMessage(register: string): string {
+  return `A register called "${register}" already uses these references, mostly for wrecks with other names. Give this file a register name of its own. To overwrite those wrecks instead, save the settings with this name, or pass it as --register.`;
+}

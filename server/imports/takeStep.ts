@@ -35,7 +35,8 @@ async function readUploadedFile(
   const mapping = job.options.mapping ?? matchColumns(table);
   // Saved first, so that a curator can still choose columns when the rest is refused.
   await imports.update(job, { columns: table.columns, mapping });
-  const isNamedByDefault = job.options.register === defaultRegisterName(job.fileName);
+  const { register, isNameConfirmed } = job.options;
+  const isNamedByDefault = !isNameConfirmed && register === defaultRegisterName(job.fileName);
   return readRegister(
     table,
     { ...job.options, mapping, isNamedByDefault, status: 'draft' },

@@ -143,10 +143,27 @@ describePostgresApi('storing an import', getApi => {
       expect(await archive.listTitles()).toEqual(['Mars', 'Vasa']);
     });
 
-    test('refuses an unrelated file that only shares its name', async () => {
-      const { failure } = await curator.preview('reference,title\nW1,Batavia\nW2,Zuytdorp');
+    describe("with other titles, under a name that is only the file's", () => {
+      const renamed = 'reference,title\nW1,Batavia\nW2,Zuytdorp';
 
-      expect(failure).toContain('mostly for wrecks with other names');
+      test('is refused', async () => {
+        const { failure } = await curator.preview(renamed);
+
+        expect(failure).toContain('mostly for wrecks with other names');
+      });
+
+      test('is stored once the curator answers that by saving the name', async () => {
+        await curator.run(renamed, { register: 'wrecks' });
+
+        expect(await allTitles()).toEqual(['Batavia', 'Zuytdorp']);
+      });
+
+      test('is refused when it shows only after columns are matched by hand', async () => {
+        const mapping = { reference: 0, title: 1 };
+        const { failure } = await curator.preview('Nr,Skepp\nW1,Batavia', { mapping });
+
+        expect(failure).toContain('mostly for wrecks with other names');
+      });
     });
 
     test('names a row that contradicts the Archive', async () => {
