@@ -58,6 +58,15 @@ export async function ensureDatabase(url: string): Promise<void> {
   });
 }
 
+// With `(force)`, a role that is no superuser fails whenever autovacuum is in the database.
+async function dropDatabase(client: Client, name: string) {
+  await client.query(
+    'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+    [name],
+  );
+  await client.query(`drop database if exists ${name}`);
+}
+
 export interface ThrowawayDatabase {
   url: string;
   drop(): Promise<void>;
@@ -67,8 +76,5 @@ export async function createThrowawayDatabase(): Promise<ThrowawayDatabase> {
   const name = `lagan_test_${randomBytes(6).toString('hex')}`;
   const url = localDatabaseUrl(name);
   await ensureDatabase(url);
-  return {
-    url,
-    drop: () => onServerOf(url, client => client.query(`drop database if exists ${name} (force)`)),
-  };
+  return { url, drop: () => onServerOf(url, client => dropDatabase(client, name)) };
 }
