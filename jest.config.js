@@ -11,6 +11,8 @@ const untranspiledPackages = [
   'yaml',
 ];
 
+const transformIgnorePatterns = [`node_modules/(?!${untranspiledPackages.join('|')})`];
+
 const phone = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
@@ -18,7 +20,7 @@ const phone = {
     '\\.(js|ts|tsx)$': 'babel-jest',
     '\\.(png|ttf)$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
-  transformIgnorePatterns: [`node_modules/(?!${untranspiledPackages.join('|')})`],
+  transformIgnorePatterns,
 };
 
 function adapterTests(platform) {
@@ -47,7 +49,7 @@ module.exports = {
       displayName: 'server',
       // React Native's preset rewrites classes and generators for Hermes. Node needs none of that.
       transform: {
-        '\\.ts$': [
+        '\\.(js|ts)$': [
           'babel-jest',
           {
             configFile: false,
@@ -56,6 +58,7 @@ module.exports = {
           },
         ],
       },
+      transformIgnorePatterns,
       testMatch: ['<rootDir>/{domain,server}/__tests__/**/*.test.ts'],
     },
   ],

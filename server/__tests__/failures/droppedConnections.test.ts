@@ -1,5 +1,5 @@
 import { samplePhoto, startDrill, type Drill } from './support/drill';
-import { until } from './support/until';
+import { until } from '../support/until';
 
 let drill: Drill;
 

@@ -2,7 +2,7 @@ import { utimes } from 'node:fs/promises';
 import { join } from 'node:path';
 import { subDays } from 'date-fns';
 import { samplePhoto, startDrill, type Drill } from './support/drill';
-import { until } from './support/until';
+import { until } from '../support/until';
 
 let drill: Drill;
 

@@ -1,6 +1,6 @@
 import { moving, sendingToBoard } from '@lagan/domain/cases/intents';
 import { samplePhoto, startDrill, type Drill } from './support/drill';
-import { until } from './support/until';
+import { until } from '../support/until';
 
 let drill: Drill;
 

@@ -10,14 +10,8 @@ import type { Device } from '../../../../src/device/Device';
 import { openAccount, type Account } from '../../../../src/services/account/Account';
 import { inOrderOfSaving, saveAgain } from '../../../../src/services/cases/saveAgain';
 import { createNetwork } from './network';
-import type { ServerProcess } from './ServerProcess';
-import { until } from './until';
-
-// These are the real packages. They ship as ES modules, which Node can require and Jest cannot.
-jest.mock('uuid', () => process.getBuiltinModule('module').createRequire(__filename)('uuid'));
-jest.mock('supercluster', () =>
-  process.getBuiltinModule('module').createRequire(__filename)('supercluster'),
-);
+import type { ServerProcess } from '../../support/ServerProcess';
+import { until } from '../../support/until';
 
 const neverReport = () => () => {};
 

@@ -1,6 +1,6 @@
 import { Client } from 'pg';
 import { createThrowawayDatabase, localDatabaseUrl } from '../../../../dev/database';
-import { until } from './until';
+import { until } from '../../support/until';
 
 // From outside the drill's database, which cannot be copied while anyone is connected to it.
 async function administer(statement: string, values?: string[]) {

@@ -13,7 +13,7 @@ import { INCOMING_FOLDER, listStorageKeys } from '../../../media/storedFiles';
 import { createPostgresBackend } from '../../../postgresBackend';
 import { createDrillDatabase } from './database';
 import { Phone } from './Phone';
-import { ServerProcess } from './ServerProcess';
+import { ServerProcess } from '../../support/ServerProcess';
 
 /** Noise does not compress, so half of this photo's upload ends well inside the file. */
 export function samplePhoto(): Promise<Buffer> {

@@ -1,7 +1,7 @@
 import { request, type IncomingMessage } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import type { FakeHttp } from '../../../../dev/fake-api/fakeNetwork';
-import type { ServerProcess } from './ServerProcess';
+import type { ServerProcess } from '../../support/ServerProcess';
 
 interface Network extends FakeHttp {
   /** While this is set, an upload sends half of its body and then waits. */

@@ -1,6 +1,7 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import getPort from 'get-port';
+import { until } from './until';
 
 const host = '127.0.0.1';
 
@@ -9,6 +10,7 @@ export class ServerProcess {
   url = '';
   private child?: ChildProcess;
   private ended?: Promise<unknown>;
+  private output = '';
 
   constructor(
     private readonly databaseUrl: string,
@@ -31,15 +33,25 @@ export class ServerProcess {
       },
     });
     this.child = child;
-    this.ended = once(child, 'exit');
-    await new Promise<void>((resolve, reject) => {
-      child.stdout.on('data', chunk => String(chunk).includes('Server listening') && resolve());
-      child.once('exit', () => reject(new Error(`The server ended: ${child.stderr.read()}`)));
-    });
+    this.ended = once(child, 'close');
+    this.output = '';
+    for (const stream of [child.stdout, child.stderr]) {
+      stream.on('data', chunk => (this.output += chunk));
+    }
+    await this.untilLogged('Server listening');
   }
 
-  async kill() {
-    this.child?.kill('SIGKILL');
+  async untilLogged(text: string) {
+    await until(() => this.output.includes(text) || this.child?.stderr?.closed === true);
+    if (!this.output.includes(text)) {
+      throw new Error(`The server ended: ${this.output}`);
+    }
+  }
+
+  /** Gives the exit code. */
+  async kill(signal: NodeJS.Signals = 'SIGKILL') {
+    this.child?.kill(signal);
     await this.ended;
+    return this.child?.exitCode;
   }
 }
