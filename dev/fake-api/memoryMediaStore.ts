@@ -13,7 +13,7 @@ export interface MemoryMediaStore extends MediaStore {
 
 export function createMemoryMediaStore(): MemoryMediaStore {
   const rows = new Map<string, Row>();
-  const usedIds = new Set<string>();
+  const ownersByUsedId = new Map<string, string | null>();
   const removedKeys = new Set<string>();
   const idsOfDeletedOwners = new Set<string>();
   const strays = new Map<string, Date>();
@@ -24,7 +24,7 @@ export function createMemoryMediaStore(): MemoryMediaStore {
 
   function insert(row: Row) {
     rows.set(row.id, row);
-    usedIds.add(row.id);
+    ownersByUsedId.set(row.id, row.ownerId);
   }
 
   function remove({ id, storageKey }: StoredMedia) {
@@ -60,7 +60,8 @@ export function createMemoryMediaStore(): MemoryMediaStore {
     },
 
     async addEvidenceFile(media) {
-      if (usedIds.has(media.id)) {
+      const isOwnRemoved = !rows.has(media.id) && ownersByUsedId.get(media.id) === media.ownerId;
+      if (ownersByUsedId.has(media.id) && !isOwnRemoved) {
         return 'id-taken';
       }
       insert({ ...media, position: 0 });
@@ -74,7 +75,7 @@ export function createMemoryMediaStore(): MemoryMediaStore {
     },
 
     async add(media, wantedPosition) {
-      if (usedIds.has(media.id)) {
+      if (ownersByUsedId.has(media.id)) {
         return 'id-taken';
       }
       const ofSameKind = rowsOf(media.recordId).filter(row => row.kind === media.kind);
@@ -118,7 +119,7 @@ export function createMemoryMediaStore(): MemoryMediaStore {
     },
 
     async forgetDeletedOwners() {
-      idsOfDeletedOwners.forEach(id => usedIds.delete(id));
+      idsOfDeletedOwners.forEach(id => ownersByUsedId.delete(id));
       idsOfDeletedOwners.clear();
     },
   };
