@@ -1,12 +1,16 @@
 import { cardsIn } from '@lagan/domain/cases/board';
 import { CaseContents } from '@lagan/domain/cases/CaseContents';
 import { boardColumnSchema, type CaseItem, type DossierItem } from '@lagan/domain/cases/items';
+import pLimit from 'p-limit';
 import { mayRead } from '../archive/Reader';
 import { showRecord } from '../archive/showing';
 import type { Backend } from '../Backend';
 import { Refusal } from '../http/Refusal';
 import type { ExportedCase } from './ExportedCase';
 import { gatherEvidence } from './gatherEvidence';
+
+// Most of the pool's ten connections stay free for other requests.
+const RECORDS_AT_ONCE = 4;
 
 function oldestFirst(first: CaseItem, second: CaseItem): number {
   const difference = Date.parse(first.createdAt) - Date.parse(second.createdAt);
@@ -21,16 +25,21 @@ async function readContents({ cases }: Backend, ownerId: string, caseId: string)
   return new CaseContents().apply({ saved: items, deletedIds: [] });
 }
 
-async function gatherDossier(backend: Backend, ownerId: string, items: DossierItem[]) {
+async function findPublicRecord(backend: Backend, ownerId: string, recordId: string) {
   // An export is handed on, so even a curator's shows only what a researcher may see.
   const researcher = { id: ownerId, isCurator: false };
-  const dossier: ExportedCase['dossier'] = [];
-  for (const { id, recordId } of items) {
-    const stored = await backend.records.find(recordId);
-    const isReadable = stored !== null && mayRead(researcher, stored);
-    dossier.push({ id, record: isReadable ? await showRecord(backend, stored, researcher) : null });
-  }
-  return dossier;
+  const stored = await backend.records.find(recordId);
+  return stored && mayRead(researcher, stored) ? showRecord(backend, stored, researcher) : null;
+}
+
+function gatherDossier(backend: Backend, ownerId: string, items: DossierItem[]) {
+  const inTurn = pLimit(RECORDS_AT_ONCE);
+  return Promise.all(
+    items.map(async ({ id, recordId }) => ({
+      id,
+      record: await inTurn(() => findPublicRecord(backend, ownerId, recordId)),
+    })),
+  ).finally(inTurn.clearQueue);
 }
 
 export async function gatherCase(
