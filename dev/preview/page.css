@@ -60,3 +60,9 @@ textarea {
     box-shadow: 0 8px 32px rgb(0 0 0 / 25%);
   }
 }
+
+/* As on a phone, a covered screen keeps its layout. Rows of no height would all count as in view. */
+div[style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
