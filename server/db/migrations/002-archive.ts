@@ -51,8 +51,9 @@ const titleWords = sql`
     end
   $$;
 
+  -- A search asks this index for some fifty words, and would read a pending list for each.
   create index records_by_word on records using gin (words_of(folded_title))
-    with (gin_pending_list_limit = 256);
+    with (fastupdate = off);
 
   -- Words are not unique, or a save would wait for an import that holds the same new word.
   create table title_words (word text collate "C" not null);
