@@ -60,7 +60,7 @@ const previewSchema = z.object({
   sample: z.array(z.object({ title: z.string(), position: positionSchema })),
 });
 
-const workingStages = ['reading', 'importing', 'publishing', 'unpublishing'] as const;
+export const workingStages = ['reading', 'importing', 'publishing', 'unpublishing'] as const;
 
 export const importSchema = z.object({
   id: z.uuid(),

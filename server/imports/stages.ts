@@ -1,7 +1,6 @@
+import type { workingStages } from '@lagan/domain/imports';
 import { Refusal } from '../http/Refusal';
 import type { ImportStore, StoredImport } from './ImportStore';
-
-export const workingStages = ['reading', 'importing', 'publishing', 'unpublishing'] as const;
 
 /** The stage that each step starts from, and returns to if it fails. */
 export const restingStages = {

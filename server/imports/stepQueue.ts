@@ -1,9 +1,10 @@
+import { workingStages } from '@lagan/domain/imports';
 import pLimit from 'p-limit';
 import type { Backend } from '../Backend';
 import type { Background } from '../http/background';
 import { Refusal } from '../http/Refusal';
 import { secondsAfter } from '../secondsAfter';
-import { changeStage, restingStages, workingStages, type WorkingImport } from './stages';
+import { changeStage, restingStages, type WorkingImport } from './stages';
 
 const touchEveryMs = 1000;
 const interruptedAfterSeconds = 45;

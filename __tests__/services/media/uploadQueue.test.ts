@@ -8,6 +8,7 @@ let phone: CuratorsPhone;
 
 beforeEach(async () => {
   phone = await openCuratorsPhone();
+  await phone.account.sync.now();
 });
 
 afterEach(() => phone.account.close());
