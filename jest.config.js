@@ -34,6 +34,8 @@ function adapterTests(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // A worker's heap grows with each test file. On two cores one worker runs them all.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...phone,
