@@ -43,7 +43,7 @@ export function moving(card: BoardCard, column: BoardColumn, index: number): Int
 }
 
 /** Leaves out what is unchanged, so that another phone's change to those fields stands. */
-export function fieldsChangedFrom(item: CaseItem, fields: ChangedFields): ChangedFields {
+function fieldsChangedFrom(item: CaseItem, fields: ChangedFields): ChangedFields {
   const before: Record<string, unknown> = item;
   const changed = Object.entries(fields).filter(
     ([field, value]) => JSON.stringify(value) !== JSON.stringify(before[field]),

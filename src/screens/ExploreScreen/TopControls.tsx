@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { HelpButton } from '../../components/HelpButton';
 import { RoundButton } from '../../components/RoundButton';
 import { SearchBox } from '../../components/SearchBox';
-import { useTopControlsHeight } from '../../map/useTopControlsHeight';
+import { TopControlsRow } from '../../map/TopControlsRow';
 import { isFiltering, type MapFilter } from '../../services/pins/mapFilter';
 import type { MapContents } from '../../services/pins/matches';
 import { colors } from '../../styles/colors';
-import { radius, sizes, spacing } from '../../styles/spacing';
+import { radius, sizes } from '../../styles/spacing';
 import { effects } from '../../styles/theme';
 import { FilterSheet } from './FilterSheet';
 
@@ -22,7 +22,6 @@ interface Props {
 
 export function TopControls({ search, onSearchChange, contents, filter, onFilterChange }: Props) {
   const { t } = useTranslation();
-  const height = useTopControlsHeight();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function apply(chosen: MapFilter) {
@@ -31,7 +30,7 @@ export function TopControls({ search, onSearchChange, contents, filter, onFilter
   }
 
   return (
-    <View style={[styles.row, { height }]}>
+    <TopControlsRow>
       <SearchBox
         label={t('explore.search')}
         value={search}
@@ -57,21 +56,11 @@ export function TopControls({ search, onSearchChange, contents, filter, onFilter
           onClose={() => setIsSheetOpen(false)}
         />
       )}
-    </View>
+    </TopControlsRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    position: 'absolute',
-    top: 0,
-    left: spacing.regular,
-    right: spacing.regular,
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    gap: spacing.medium,
-    pointerEvents: 'box-none',
-  },
   search: { flex: 1, borderWidth: 0, ...effects.floating },
   mark: {
     position: 'absolute',

@@ -1,18 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { RoundButton } from '../../components/RoundButton';
-import { useTopControlsHeight } from '../../map/useTopControlsHeight';
+import { TopControlsRow } from '../../map/TopControlsRow';
 import { useAppNavigation } from '../../navigation/routes';
-import { spacing } from '../../styles/spacing';
 import type { Drawing } from './useDrawing';
 
 export function DrawingControls({ drawing, onType }: { drawing: Drawing; onType: () => void }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const height = useTopControlsHeight();
 
   return (
-    <View style={[styles.row, { height }]}>
+    <TopControlsRow>
       <RoundButton
         icon="arrow-left"
         label={t('common.back')}
@@ -32,20 +30,10 @@ export function DrawingControls({ drawing, onType }: { drawing: Drawing; onType:
         onPress={drawing.removeLast}
       />
       <RoundButton icon="keyboard-outline" label={t('zones.editor.type')} onPress={onType} />
-    </View>
+    </TopControlsRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    position: 'absolute',
-    top: 0,
-    left: spacing.regular,
-    right: spacing.regular,
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    gap: spacing.small,
-    pointerEvents: 'box-none',
-  },
   back: { marginRight: 'auto' },
 });
